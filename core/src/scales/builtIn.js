@@ -1,0 +1,49 @@
+// The built-in formats as full scales with fixed ids, and the defaults for each kind of school.
+import { toHundredths } from '../grades/hundredths.js';
+import { FORMATS } from './formats.js';
+
+const FIRST_CLASS_ROW = 51;
+
+const fixedId = (number, row = 0) =>
+  `c69a0000-0000-4000-8000-${String(number * 100 + row).padStart(12, '0')}`;
+
+function toScale({ number, grades, classes, ...details }) {
+  const id = fixedId(number);
+  const maxPoints = grades[0][2];
+  return {
+    ...details,
+    id,
+    maxPoints,
+    builtIn: true,
+    ownerAccountId: null,
+    updatedAt: '2027-01-06T00:00:00.000Z',
+    bands: grades.map(([letter, minScore, points], rank) => ({
+      id: fixedId(number, rank + 1),
+      scaleId: id,
+      letter,
+      minScore,
+      maxScore: rank === 0 ? 100 : grades[rank - 1][1] - 1,
+      points,
+    })),
+    classes: classes.map(([label, minCgpa], rank) => ({
+      id: fixedId(number, FIRST_CLASS_ROW + rank),
+      scaleId: id,
+      label,
+      minCgpa,
+      maxCgpa: rank === 0 ? maxPoints : (toHundredths(classes[rank - 1][1]) - 1) / 100,
+    })),
+  };
+}
+
+export const builtInScales = FORMATS.map(toScale);
+
+export const INSTITUTIONS = {
+  university: { label: 'University', scaleId: fixedId(1), programmeYears: 4 },
+  polytechnic: { label: 'Polytechnic', scaleId: fixedId(2), programmeYears: 2 },
+  coe: { label: 'College of Education', scaleId: fixedId(3), programmeYears: 3 },
+};
+
+/** Straight As on the wrong polytechnic scale show 3.50, so the top grade picks the scale. */
+export const POLYTECHNIC_TOP_GRADES = builtInScales
+  .filter((scale) => scale.institutionType === 'polytechnic')
+  .map((scale) => ({ letter: scale.bands[0].letter, scaleId: scale.id }));

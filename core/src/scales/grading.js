@@ -1,0 +1,40 @@
+// What a scale says about a score, a letter or a figure.
+import { toHundredths } from '../grades/hundredths.js';
+
+export const bandForScore = (scale, score) =>
+  scale.bands.find((band) => score >= band.minScore && score <= band.maxScore) ?? null;
+
+export function bandForLetter(scale, letter) {
+  const wanted = letter?.toUpperCase();
+  return scale.bands.find((band) => band.letter.toUpperCase() === wanted) ?? null;
+}
+
+/** A score decides the letter. Null means that the course needs a grade on this scale. */
+export const bandForCourse = (scale, course) =>
+  typeof course.score === 'number'
+    ? bandForScore(scale, course.score)
+    : bandForLetter(scale, course.letter);
+
+export const isFailing = (band) => band.points === 0;
+
+export const lowerBound = (gradeClass) => toHundredths(gradeClass.minCgpa);
+
+export const classFor = (scale, hundredths) =>
+  scale.classes.find(
+    (gradeClass) =>
+      hundredths >= lowerBound(gradeClass) && hundredths <= toHundredths(gradeClass.maxCgpa),
+  ) ?? null;
+
+export const classesHighestFirst = (scale) =>
+  [...scale.classes].sort((a, b) => b.minCgpa - a.minCgpa);
+
+export const bandsHighestFirst = (scale) =>
+  [...scale.bands].sort((a, b) => b.minScore - a.minScore);
+
+const passingPoints = (scale) =>
+  scale.bands.filter((band) => !isFailing(band)).map((band) => toHundredths(band.points));
+
+/** A custom scale's top grade may be worth less than its maximum. */
+export const topPoints = (scale) => Math.max(...passingPoints(scale));
+
+export const lowestPassingPoints = (scale) => Math.min(...passingPoints(scale));
