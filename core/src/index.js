@@ -12,7 +12,7 @@ export { formatFigure, formatHundredths, toHundredths } from './grades/hundredth
 export { outlookOf, predict } from './grades/prediction.js';
 export { remarkOf, termFactsOf } from './grades/remarks.js';
 export { standingOf } from './grades/standing.js';
-export { pointsEarned, summarize } from './grades/summarize.js';
+export { summarize } from './grades/summarize.js';
 export { check, objectOf } from './input/checking.js';
 export { fields, oneOf, optional } from './input/fields.js';
 export {
@@ -33,6 +33,7 @@ export {
   saveProfile,
   saveScale,
 } from './records/edits.js';
+export { BACKEND_PATHS, PHONE_RETURN_URL, PLATFORMS, PROVIDERS, RETURN_ROUTE } from './protocol.js';
 export { attachProfile, takeIn } from './records/moving.js';
 export {
   freeSlotsOf,

@@ -12,7 +12,7 @@ export const addTotals = (a, b) => ({
 });
 
 /** Quality points, in hundredths. */
-export const pointsEarned = (course, band) => course.credits * toHundredths(band.points);
+const pointsEarned = (course, band) => course.credits * toHundredths(band.points);
 
 export function totalsOf(entries) {
   const totals = { ...NO_TOTALS };

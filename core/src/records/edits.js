@@ -30,13 +30,11 @@ function refuseTermsOutside(profile, terms) {
     if (term.year > profile.programmeYears) {
       throw new Refusal(
         `${term.label} is in year ${term.year}. Delete that term before shortening the programme.`,
-        'programmeYears',
       );
     }
     if (term.index > profile.termsPerYear) {
       throw new Refusal(
         `${term.label} is a third term. Delete that term before choosing two terms a year.`,
-        'termsPerYear',
       );
     }
   }
@@ -47,7 +45,7 @@ export function saveProfile(shelf, values, now) {
   const before = shelf.records[keyOf({ type: 'profile', id: values.id })];
   const profile = { type: 'profile', targetCgpa: null, ...before, ...values, deleted: false };
   const scale = scaleOf(shelf, profile.scaleId);
-  if (scale.missing) throw new Refusal('Choose a grading scale.', 'scaleId');
+  if (scale.missing) throw new Refusal('Choose a grading scale.');
   if ('programmeYears' in values) refuseTermsOutside(profile, liveChildren(shelf, profile));
   return write(shelf, [{ ...profile, targetCgpa: targetOn(scale, profile) }], now);
 }

@@ -4,7 +4,7 @@ import { builtInScales } from '../scales/builtIn.js';
 import { keyOf, ownedBy, parentOf } from './recordRules.js';
 import { DELETED_RECORDS_KEPT_MS, nextUpdatedAt } from './time.js';
 
-/** `pending` marks what is not backed up yet, and `backedUpAt` dates each backed-up deletion. */
+/** `pending` dates each version that is not backed up yet, and `backedUpAt` dates each backed-up deletion. */
 export const emptyShelf = (accountId = null) => ({
   accountId,
   records: {},
@@ -66,7 +66,7 @@ export const scaleOf = (shelf, id) =>
 export function putUnsent(draft, record) {
   const key = keyOf(record);
   draft.records[key] = record;
-  if (draft.accountId) draft.pending[key] = true;
+  if (draft.accountId) draft.pending[key] = record.updatedAt;
   delete draft.backedUpAt[key];
 }
 
@@ -106,7 +106,7 @@ export function reviveParents(shelf, now) {
 
 export function purgeOldDeletions(shelf, now) {
   const expired = Object.values(shelf.records).filter((record) => {
-    if (!record.deleted) return false;
+    if (!record.deleted || shelf.pending[keyOf(record)]) return false;
     const since = shelf.accountId ? shelf.backedUpAt[keyOf(record)] : record.updatedAt;
     return since !== undefined && now - Date.parse(since) >= DELETED_RECORDS_KEPT_MS;
   });
@@ -114,4 +114,4 @@ export function purgeOldDeletions(shelf, now) {
 }
 
 export const pendingRecords = (shelf) =>
-  Object.keys(shelf.pending).map((key) => shelf.records[key]);
+  Object.keys(shelf.pending).flatMap((key) => shelf.records[key] ?? []);

@@ -81,7 +81,7 @@ export function studentWith(terms, { scale = university, accountId = null, ...de
     const termId = termFor(profileId, slot).id;
     for (const course of rows.map((row) => courseIn(termId, row, scale))) {
       shelf.records[keyOf(course)] = course;
-      if (accountId) shelf.pending[keyOf(course)] = true;
+      if (accountId) shelf.pending[keyOf(course)] = course.updatedAt;
     }
   }
   return { shelf, profileId };

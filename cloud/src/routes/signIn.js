@@ -1,0 +1,79 @@
+// The browser's trip to a provider and back. The provider's token never travels in a redirect,
+// where any app that claims the scheme could read it: the app trades a ticket for it.
+import { PHONE_RETURN_URL, PLATFORMS, PROVIDERS, RETURN_ROUTE } from '@cgpa/core';
+import { HttpFault } from '../faults.js';
+import { providerNamed } from '../providers/calls.js';
+import { noticePage } from './noticePage.js';
+import { having, text } from './schemas.js';
+
+const START_QUERY = having({
+  challenge: { type: 'string', pattern: '^[0-9a-f]{64}$' },
+  state: { type: 'string', pattern: '^[\\w-]{16,128}$' },
+  platform: { enum: PLATFORMS },
+});
+
+export async function signInRoutes(api, { store, providers }) {
+  const callbackUrl = (name) => `${api.publicUrl()}/auth/${name}/callback`;
+
+  function returnToApp(reply, attempt, outcome) {
+    const query = new URLSearchParams({ ...outcome, state: attempt.appState });
+    if (attempt.platform === 'web')
+      return reply.redirect(`${api.publicUrl()}/${RETURN_ROUTE}?${query}`);
+    // Chrome may block a redirect into an app that no tap led to.
+    return noticePage(reply, 'Carry on in the app.', `${PHONE_RETURN_URL}?${query}`);
+  }
+
+  async function outcomeOf(request, name) {
+    const { state, code, error } = request.query;
+    if (error === 'access_denied') return { error: 'cancelled' };
+    if (!code) return { error: 'failed' };
+    try {
+      const providerToken = await providerNamed(providers, name).redeem(code, callbackUrl(name));
+      return { ticket: await store.signIns.keepForClaim(state, providerToken) };
+    } catch (err) {
+      request.log.error({ err }, 'A sign-in code could not be redeemed.');
+      return { error: 'failed' };
+    }
+  }
+
+  api.get('/auth/providers', async () =>
+    Object.fromEntries(Object.keys(PROVIDERS).map((name) => [name, Boolean(providers[name])])),
+  );
+
+  for (const name of Object.keys(PROVIDERS)) {
+    api.get(
+      `/auth/${name}/start`,
+      { schema: { querystring: START_QUERY } },
+      async (request, reply) => {
+        const provider = providerNamed(providers, name);
+        const { challenge, state: appState, platform } = request.query;
+        const attempt = { provider: name, challenge, appState, platform };
+        const state = await store.signIns.begin(attempt);
+        try {
+          return reply.redirect(await provider.dialogUrl(state, callbackUrl(name)));
+        } catch (err) {
+          request.log.error({ err }, 'A sign-in could not start.');
+          return returnToApp(reply, attempt, { error: 'failed' });
+        }
+      },
+    );
+
+    const querystring = having({ state: text() }, { code: text(4096), error: text() });
+    api.get(`/auth/${name}/callback`, { schema: { querystring } }, async (request, reply) => {
+      const attempt = await store.signIns.takeReturning(name, request.query.state);
+      if (!attempt)
+        return noticePage(reply.code(400), 'This sign-in has expired. Start again from the app.');
+      return returnToApp(reply, attempt, await outcomeOf(request, name));
+    });
+  }
+
+  api.post(
+    '/auth/claim',
+    { schema: { body: having({ ticket: text(), verifier: text() }) } },
+    async (request) => {
+      const providerToken = await store.signIns.claim(request.body.ticket, request.body.verifier);
+      if (!providerToken) throw new HttpFault(401, 'The ticket is used, expired or not yours.');
+      return { providerToken };
+    },
+  );
+}

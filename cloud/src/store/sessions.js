@@ -1,0 +1,63 @@
+// Session and refresh tokens. The pairs that descend from one sign-in are a family.
+import { randomUUID } from 'node:crypto';
+import { LIMITS } from '../limits.js';
+import { hashOf, newSecret } from './secrets.js';
+
+export function sessionStore(db, now) {
+  async function addPair(connection, { accountId, family, generation }) {
+    const tokens = { sessionToken: newSecret(), refreshToken: newSecret() };
+    await connection
+      .insertInto('sessions')
+      .values({
+        accountId,
+        family,
+        generation,
+        sessionHash: hashOf(tokens.sessionToken),
+        refreshHash: hashOf(tokens.refreshToken),
+        sessionExpiresAt: now() + LIMITS.sessionMs,
+        expiresAt: now() + LIMITS.refreshMs,
+      })
+      .execute();
+    return tokens;
+  }
+
+  const pairWith = (connection, refreshToken) =>
+    connection
+      .selectFrom('sessions')
+      .where('refreshHash', '=', hashOf(refreshToken))
+      .where('expiresAt', '>', now());
+
+  return {
+    start: (accountId) => addPair(db, { accountId, family: randomUUID(), generation: 1 }),
+
+    async accountFor(sessionToken) {
+      const pair = await db
+        .selectFrom('sessions')
+        .select('accountId')
+        .where('sessionHash', '=', hashOf(sessionToken))
+        .where('sessionExpiresAt', '>', now())
+        .executeTakeFirst();
+      return pair?.accountId;
+    },
+
+    /** A refresh token works until its successor is used, so a lost reply signs nobody out. */
+    renew: (refreshToken) =>
+      db.transaction().execute(async (transaction) => {
+        const used = await pairWith(transaction, refreshToken).selectAll().executeTakeFirst();
+        if (!used) return null;
+        await transaction
+          .deleteFrom('sessions')
+          .where('family', '=', used.family)
+          .where('generation', '<=', used.generation)
+          .where('refreshHash', '!=', used.refreshHash)
+          .execute();
+        return addPair(transaction, { ...used, generation: used.generation + 1 });
+      }),
+
+    end: (refreshToken) =>
+      db
+        .deleteFrom('sessions')
+        .where('family', 'in', pairWith(db, refreshToken).select('family'))
+        .execute(),
+  };
+}
