@@ -1,0 +1,44 @@
+import { Redirect } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { useNavigationState } from 'expo-router/react-navigation';
+import { useIsNewcomer } from '../../src/store/current';
+import { usePalette } from '../../src/theme';
+import { TabStrip } from '../../src/ui';
+
+const TABS = [
+  { name: 'dashboard', label: 'Dashboard', icon: 'bar-chart-2' },
+  { name: 'backup', label: 'Backup', icon: 'cloud' },
+  { name: 'accounts', label: 'Accounts', icon: 'users' },
+  { name: 'settings', label: 'Settings', icon: 'settings' },
+];
+
+const drawStrip = ({ state, navigation }) => (
+  <TabStrip tabs={TABS} current={state.routes[state.index].name} onChange={navigation.navigate} />
+);
+
+/** In a browser a tab that is merely covered would still take the keyboard's focus. */
+function OnlyWhileChosen({ route, children }) {
+  return useNavigationState((state) => state.routes[state.index].key === route.key)
+    ? children
+    : null;
+}
+
+const wrapScreen = ({ route, children }) => (
+  <OnlyWhileChosen route={route}>{children}</OnlyWhileChosen>
+);
+
+export default function TabScreens() {
+  const palette = usePalette();
+  if (useIsNewcomer()) return <Redirect href="/welcome" />;
+  return (
+    <Tabs
+      tabBar={drawStrip}
+      screenLayout={wrapScreen}
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: palette.page } }}
+    >
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

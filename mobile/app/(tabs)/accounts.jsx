@@ -1,0 +1,40 @@
+import { AccountPanel } from '../../src/parts/account/AccountPanel';
+import { ProfileLines } from '../../src/parts/account/ProfileLines';
+import { SignInProblem } from '../../src/parts/account/SignInButton';
+import { goTo, openNewProfile } from '../../src/parts/navigation';
+import { useActiveAccount } from '../../src/store/current';
+import { useRecords } from '../../src/store/records';
+import { DEVICE } from '../../src/store/storedFormat';
+import { Action, Cluster, fit, Page, Panel } from '../../src/ui';
+
+export default function Accounts() {
+  const accounts = useRecords((state) => state.accounts);
+  const active = useActiveAccount();
+  return (
+    <Page inTabs title="Accounts">
+      <SignInProblem />
+      {Object.values(accounts).map((account) => (
+        <AccountPanel key={account.id} account={account} active={account === active} />
+      ))}
+      <Panel title="This device">
+        <ProfileLines shelfId={DEVICE} attachTo={active} />
+      </Panel>
+      <Cluster>
+        <Action
+          label="Add profile"
+          icon="plus"
+          look="outlined"
+          onPress={openNewProfile}
+          style={fit.grow}
+        />
+        <Action
+          label="Add account"
+          icon="user-plus"
+          look="outlined"
+          onPress={() => goTo('/welcome')}
+          style={fit.grow}
+        />
+      </Cluster>
+    </Page>
+  );
+}

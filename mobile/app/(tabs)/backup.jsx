@@ -1,0 +1,27 @@
+import { AttachOffer } from '../../src/parts/account/AttachOffer';
+import { BackupPanel } from '../../src/parts/account/BackupPanel';
+import { StatusChip } from '../../src/parts/account/StatusChip';
+import { goTo } from '../../src/parts/navigation';
+import { useActiveAccount } from '../../src/store/current';
+import { Action, Page, Panel, Words } from '../../src/ui';
+
+export default function Backup() {
+  const account = useActiveAccount();
+  return (
+    <Page inTabs title="Backup & restore">
+      <StatusChip />
+      {account ? (
+        <BackupPanel key={account.id} account={account} />
+      ) : (
+        <Panel keyCard title="Sign in to back up.">
+          <Words>
+            Your results are on this phone only. If it is lost or the app is removed, they go with
+            it.
+          </Words>
+          <Action label="Sign in" onPress={() => goTo('/welcome')} />
+        </Panel>
+      )}
+      <AttachOffer />
+    </Page>
+  );
+}

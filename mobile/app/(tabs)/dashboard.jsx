@@ -1,0 +1,17 @@
+import { StatusChip } from '../../src/parts/account/StatusChip';
+import { Results } from '../../src/parts/dashboard/Results';
+import { NoProfile } from '../../src/parts/profile/NoProfile';
+import { UpdateBanner } from '../../src/parts/updates/UpdateBanner';
+import { useStandingInView } from '../../src/parts/useStandingInView';
+import { Page } from '../../src/ui';
+
+export default function Dashboard() {
+  const standing = useStandingInView();
+  return (
+    <Page inTabs title={standing?.profile.name ?? 'CGPA Calculator'} caption={standing?.scale.name}>
+      <UpdateBanner />
+      {standing ? <Results standing={standing} /> : <NoProfile />}
+      <StatusChip />
+    </Page>
+  );
+}

@@ -1,0 +1,33 @@
+import { DeleteAccount } from '../../src/parts/account/DeleteAccount';
+import { Opener } from '../../src/parts/forms/Opener';
+import { goTo, openProfileEditor } from '../../src/parts/navigation';
+import { ThemeChoice } from '../../src/parts/shell/ThemeChoice';
+import { UpdatePanel } from '../../src/parts/updates/UpdatePanel';
+import { useActiveAccount, useHasProfile } from '../../src/store/current';
+import { fit, ListLine, Page, Panel, Words } from '../../src/ui';
+
+export default function Settings() {
+  const account = useActiveAccount();
+  const hasProfile = useHasProfile();
+  return (
+    <Page inTabs title="Settings">
+      <Panel flush>
+        {hasProfile && <ListLine first title="Edit profile" onPress={openProfileEditor} />}
+        <ListLine first={!hasProfile} title="Grading scales" onPress={() => goTo('/scales')} />
+      </Panel>
+      <ThemeChoice />
+      <UpdatePanel />
+      <Panel title="About">
+        <Words>
+          CGPA Calculator works out every figure on this device, and rounds only when it shows one.
+          Your school&apos;s own record is the official one.
+        </Words>
+      </Panel>
+      {account && (
+        <Opener label="Delete account" icon="trash-2" look="quietDanger" style={fit.start}>
+          {(close) => <DeleteAccount account={account} onClose={close} />}
+        </Opener>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,5 @@
+import { NotFound } from '../src/parts/shell/NotFound';
+
+export default function MissingPage() {
+  return <NotFound what="page" />;
+}

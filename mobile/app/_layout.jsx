@@ -1,0 +1,22 @@
+import { Stack } from 'expo-router';
+import { useAfterSignIn } from '../src/parts/account/useAfterSignIn';
+import { Shell } from '../src/parts/shell/Shell';
+import { usePalette } from '../src/theme';
+
+// Each Page draws its own header, which can grow with large text.
+function Screens() {
+  useAfterSignIn();
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: usePalette().page } }}
+    />
+  );
+}
+
+export default function App() {
+  return (
+    <Shell>
+      <Screens />
+    </Shell>
+  );
+}

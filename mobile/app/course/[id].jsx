@@ -1,0 +1,20 @@
+// Edits a course, or with the id "new" adds courses to the term in `termId`.
+import { findLive } from '@cgpa/core';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { NotFound } from '../../src/parts/shell/NotFound';
+import { CourseForm } from '../../src/parts/term/CourseForm';
+import { useCurrentShelf, useStanding } from '../../src/store/current';
+
+export default function CourseScreen() {
+  const { id, termId } = useLocalSearchParams();
+  const standing = useStanding();
+  const shelf = useCurrentShelf();
+  // As it was on opening, so that the form stays while it closes after a delete.
+  const [course] = useState(() => findLive(shelf, 'course', id));
+  const term = standing?.terms.find(
+    (candidate) => candidate.id === (id === 'new' ? termId : course?.termId),
+  );
+  if (!term) return <NotFound what={id === 'new' ? 'term' : 'course'} />;
+  return <CourseForm course={course} term={term} scale={standing.scale} />;
+}

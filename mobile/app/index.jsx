@@ -1,0 +1,6 @@
+import { Redirect } from 'expo-router';
+import { useIsNewcomer } from '../src/store/current';
+
+export default function Start() {
+  return <Redirect href={useIsNewcomer() ? '/welcome' : '/dashboard'} />;
+}

@@ -1,0 +1,10 @@
+import { useLocalSearchParams } from 'expo-router';
+import { ProfileForm } from '../src/parts/profile/ProfileForm';
+import { profileOf } from '../src/store/current';
+import { useRecords } from '../src/store/records';
+
+export default function ProfileSetup() {
+  const { edit } = useLocalSearchParams();
+  const profile = useRecords((state) => (edit ? profileOf(state) : null));
+  return <ProfileForm key={profile?.id} profile={profile} />;
+}

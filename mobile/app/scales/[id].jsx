@@ -1,0 +1,29 @@
+import { scaleOf } from '@cgpa/core';
+import { useLocalSearchParams } from 'expo-router';
+import { goBack } from '../../src/parts/navigation';
+import { ScaleActions } from '../../src/parts/scales/ScaleActions';
+import { ScaleSource } from '../../src/parts/scales/ScaleSource';
+import { ScaleTable } from '../../src/parts/scales/ScaleTable';
+import { NotFound } from '../../src/parts/shell/NotFound';
+import { useCurrentShelf, useStanding } from '../../src/store/current';
+import { Notice, Page } from '../../src/ui';
+import { dotted } from '../../src/wording/phrases';
+import { isUnconfirmed, scaleCaption, UNCONFIRMED } from '../../src/wording/scales';
+
+export default function ScaleDetail() {
+  const scale = scaleOf(useCurrentShelf(), useLocalSearchParams().id);
+  const inUse = useStanding()?.scale === scale;
+  if (scale.missing) return <NotFound what="scale" />;
+  return (
+    <Page
+      title={scale.name}
+      caption={dotted(scaleCaption(scale), inUse && 'In use')}
+      onBack={goBack}
+    >
+      {isUnconfirmed(scale) && <Notice tone="caution" message={UNCONFIRMED} />}
+      <ScaleActions scale={scale} />
+      <ScaleTable scale={scale} />
+      {scale.builtIn && <ScaleSource scale={scale} />}
+    </Page>
+  );
+}

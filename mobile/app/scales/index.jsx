@@ -1,0 +1,38 @@
+import { INSTITUTIONS, scalesOn } from '@cgpa/core';
+import { goBack, openScale } from '../../src/parts/navigation';
+import { useCurrentShelf, useStanding } from '../../src/store/current';
+import { ListLine, Page, Panel, Words } from '../../src/ui';
+import { dotted } from '../../src/wording/phrases';
+import { scaleCaption } from '../../src/wording/scales';
+
+const GROUPS = [
+  { title: 'Your scales', holds: (scale) => !scale.builtIn },
+  ...Object.entries(INSTITUTIONS).map(([type, { label }]) => ({
+    title: `${label} formats`,
+    holds: (scale) => scale.builtIn && scale.institutionType === type,
+  })),
+];
+
+export default function GradingScales() {
+  const scales = scalesOn(useCurrentShelf());
+  const inUse = useStanding()?.scale;
+  return (
+    <Page title="Grading scales" onBack={goBack}>
+      <Words tone="secondary">
+        If your school is not here, open the closest scale and copy it.
+      </Words>
+      {GROUPS.filter(({ holds }) => scales.some(holds)).map(({ title, holds }) => (
+        <Panel key={title} flush title={title}>
+          {scales.filter(holds).map((scale) => (
+            <ListLine
+              key={scale.id}
+              title={scale.name}
+              caption={dotted(scaleCaption(scale), scale === inUse && 'In use')}
+              onPress={() => openScale(scale.id)}
+            />
+          ))}
+        </Panel>
+      ))}
+    </Page>
+  );
+}

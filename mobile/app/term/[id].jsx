@@ -1,0 +1,49 @@
+import { termFactsOf } from '@cgpa/core';
+import { useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
+import { goBack, openNewCourse } from '../../src/parts/navigation';
+import { NotFound } from '../../src/parts/shell/NotFound';
+import { CourseList } from '../../src/parts/term/CourseList';
+import { TermActions } from '../../src/parts/term/TermActions';
+import { TermSummary } from '../../src/parts/term/TermSummary';
+import { UndoBar } from '../../src/parts/term/UndoBar';
+import { useStandingInView } from '../../src/parts/useStandingInView';
+import { gap } from '../../src/theme';
+import { Action, columnOf, Page, Words } from '../../src/ui';
+import { slotCaption } from '../../src/wording/phrases';
+import { sentenceFor } from '../../src/wording/remarks';
+
+export default function TermDetail() {
+  const { id } = useLocalSearchParams();
+  const standing = useStandingInView();
+  const term = standing?.terms.find((candidate) => candidate.id === id);
+  if (!term) return <NotFound what="term" />;
+
+  const remark = termFactsOf(standing, term).map(sentenceFor).join(' ');
+  const footer = (
+    <>
+      <UndoBar />
+      <Action label="Add course" icon="plus" onPress={() => openNewCourse(id)} />
+    </>
+  );
+  return (
+    <Page
+      wide
+      ownScroll
+      title={term.label}
+      caption={slotCaption(term)}
+      onBack={goBack}
+      footer={footer}
+    >
+      <View style={[columnOf(true), { paddingVertical: gap.medium }]}>
+        <TermSummary term={term} />
+      </View>
+      <CourseList
+        entries={term.entries}
+        scale={standing.scale}
+        header={remark ? <Words testID="term-remark">{remark}</Words> : null}
+        footer={<TermActions term={term} />}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,31 @@
+import { PROVIDERS } from '@cgpa/core';
+import { Image } from 'react-native';
+import { SignInButton, SignInProblem } from '../src/parts/account/SignInButton';
+import { goBack, goHome, openNewProfile } from '../src/parts/navigation';
+import { useIsNewcomer } from '../src/store/current';
+import { corner, size } from '../src/theme';
+import { Action, Page, Panel, Words } from '../src/ui';
+
+const EMBLEM = { width: size.emblem, height: size.emblem, borderRadius: corner.sheet };
+
+export default function Welcome() {
+  const isNewcomer = useIsNewcomer();
+  return (
+    <Page title="CGPA Calculator" onBack={isNewcomer ? undefined : goBack}>
+      <Panel keyCard>
+        <Image source={require('../assets/emblem.png')} style={EMBLEM} alt="" />
+        <Words kind="figure">Know exactly where you stand.</Words>
+        <Words tone="secondary">
+          Keep your results from first year to final year, and see your GPA, CGPA and class with no
+          network. For Nigerian universities, polytechnics and colleges of education.
+        </Words>
+      </Panel>
+      <SignInProblem />
+      <Action label="Start offline" onPress={isNewcomer ? openNewProfile : goHome} />
+      {Object.keys(PROVIDERS).map((provider) => (
+        <SignInButton key={provider} provider={provider} />
+      ))}
+      <Words kind="caption">An account is only for backup. You can add one later.</Words>
+    </Page>
+  );
+}

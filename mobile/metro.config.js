@@ -1,0 +1,29 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// Libraries' imports that would make the app much larger, each with what stands in for it.
+const LIGHTER = [
+  // The dropdown takes all of lodash for one function.
+  { importer: 'react-native-element-dropdown', name: /^lodash$/, instead: './lighter/lodash.js' },
+  // Paper's default icons are a second font of over 1 MB.
+  {
+    importer: 'react-native-paper',
+    name: /vector-icons\/MaterialCommunityIcons$/,
+    instead: '@expo/vector-icons/Feather',
+  },
+];
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  const swap = LIGHTER.find(
+    (entry) => entry.name.test(name) && context.originModulePath.includes(entry.importer),
+  );
+  if (!swap) return context.resolveRequest(context, name, platform);
+  return context.resolveRequest(
+    { ...context, originModulePath: __filename },
+    swap.instead,
+    platform,
+  );
+};
+
+module.exports = config;

@@ -1,0 +1,70 @@
+// Switching, signing out of and deleting accounts, and attaching a local profile to one.
+import { attachProfile, pendingRecords, takeIn } from '@cgpa/core';
+import { api } from '../services/api';
+import { newId } from '../services/randomness';
+import { vault } from '../services/vault';
+import { AT_REST, noteBackup } from '../store/activity';
+import { changeRecords, useRecords, withShelves } from '../store/records';
+import { DEVICE } from '../store/storedFormat';
+import { backUp } from './backup';
+import { cloudOf, inAccountsTurn } from './session';
+
+const ALWAYS = { always: true };
+
+const without = (map, key) =>
+  Object.fromEntries(Object.entries(map).filter(([other]) => other !== key));
+
+const withoutAccount = (state, accountId) => ({
+  accounts: without(state.accounts, accountId),
+  activeAccountId: state.activeAccountId === accountId ? null : state.activeAccountId,
+});
+
+export const switchAccount = (accountId) =>
+  changeRecords(() => ({ activeAccountId: accountId, activeProfileId: null }), ALWAYS);
+
+export const attachToAccount = (profileId, accountId) =>
+  changeRecords((state) => {
+    const shelves = { device: state.shelves[DEVICE], account: state.shelves[accountId] };
+    const { device, account } = attachProfile(shelves, profileId, { now: Date.now(), newId });
+    return {
+      ...withShelves(state, { [DEVICE]: device, [accountId]: account }),
+      activeProfileId: profileId,
+    };
+  });
+
+/** Tries a backup, and returns how many changes are still only on this device. */
+export async function unsavedAfterBackup(accountId) {
+  const unsaved = () => pendingRecords(useRecords.getState().shelves[accountId]).length;
+  if (unsaved() > 0) await backUp(accountId);
+  return unsaved();
+}
+
+async function dropSession(accountId) {
+  noteBackup(accountId, AT_REST);
+  await vault.remove(accountId);
+}
+
+/** The account's shelf stays, hidden, until it signs in again. */
+export const signOut = (accountId) =>
+  inAccountsTurn(accountId, async () => {
+    const tokens = await vault.read(accountId);
+    await dropSession(accountId);
+    changeRecords((state) => withoutAccount(state, accountId), ALWAYS);
+    // Signing out must work offline. The tokens are gone from here, and will expire there.
+    if (tokens) api.logOut(tokens).catch(() => {});
+  });
+
+/** Nothing on the phone changes until the server has confirmed. */
+export const deleteAccount = (accountId, { removeFromPhone }) =>
+  inAccountsTurn(accountId, async () => {
+    await cloudOf(accountId).deleteAccount();
+    changeRecords((state) => {
+      const kept = removeFromPhone ? [] : Object.values(state.shelves[accountId].records);
+      const device = takeIn(state.shelves[DEVICE], kept, Date.now());
+      return {
+        ...withoutAccount(state, accountId),
+        shelves: { ...without(state.shelves, accountId), [DEVICE]: device },
+      };
+    }, ALWAYS);
+    await dropSession(accountId);
+  });

@@ -1,0 +1,32 @@
+// What happens when the app opens, and the background work that runs while its records are usable.
+import { onChanceToConnect } from '../services/connectivity';
+import { keepOfflineCopy } from '../services/offlineCopy';
+import { vault } from '../services/vault';
+import { openPreferences } from '../store/preferences';
+import { followOtherTabs, openRecords, useStorageHealth } from '../store/records';
+import { backUpWhatIsOwed, startBackups } from './backup';
+import { purgeOldDeletions } from './results';
+import { finishInterruptedSignIn } from './signIn';
+import { checkIfDue } from './updates';
+
+export async function openApp() {
+  await openPreferences();
+  await openRecords();
+  keepOfflineCopy();
+}
+
+/** Returns how to stop. */
+export function startBackgroundWork() {
+  const resumingSignIn = finishInterruptedSignIn();
+  // The iOS keychain outlives a reinstall. If it cannot be cleared, no account here can use it.
+  if (useStorageHealth.getState().wasEmpty && !resumingSignIn) vault.clear().catch(() => {});
+
+  const catchUp = () => {
+    purgeOldDeletions();
+    checkIfDue();
+    backUpWhatIsOwed();
+  };
+  const stops = [startBackups(), followOtherTabs(), onChanceToConnect(catchUp)];
+  catchUp();
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,98 @@
+// Signing in: the browser returns a ticket, which only this app's verifier can trade for a token.
+import { emptyShelf, markWhatCloudLacks, PROVIDERS, Refusal } from '@cgpa/core';
+import { Platform } from 'react-native';
+import { api } from '../services/api';
+import { takeColdStartLink, visitForSignIn } from '../services/browser';
+import { newSecret, sha256 } from '../services/randomness';
+import { vault } from '../services/vault';
+import { AT_REST, noteBackup, useSignIn } from '../store/activity';
+import { profilesOn } from '../store/current';
+import { changeRecords, useRecords, withShelves } from '../store/records';
+import { holdsProfile } from './restore';
+import { cloudOf, inAccountsTurn } from './session';
+
+// Kept in the vault, since Android may close the app while the browser is in front.
+const ATTEMPT = 'signInAttempt';
+
+async function refuseIfNotOffered(provider) {
+  const offered = await api.providers().catch((failure) => {
+    if (failure.kind === 'noBackend') return {};
+    throw failure;
+  });
+  if (!offered[provider]) {
+    throw new Refusal(
+      `${PROVIDERS[provider]} sign-in is not set up for this app. Everything but backup works without it.`,
+    );
+  }
+}
+
+async function admit({ account, tokens }) {
+  await vault.save(account.id, tokens);
+  // If this fails, everything is marked to go up again, which does no harm.
+  const inCloud = await cloudOf(account.id)
+    .pull()
+    .catch(() => null);
+  const wasActive = useRecords.getState().activeAccountId === account.id;
+  noteBackup(account.id, AT_REST);
+  changeRecords(
+    (state) => ({
+      ...withShelves(state, {
+        [account.id]: markWhatCloudLacks(
+          state.shelves[account.id] ?? emptyShelf(account.id),
+          inCloud ?? [],
+        ),
+      }),
+      accounts: { ...state.accounts, [account.id]: account },
+      activeAccountId: account.id,
+      activeProfileId: wasActive ? state.activeProfileId : null,
+    }),
+    { always: true },
+  );
+  if (profilesOn(useRecords.getState().shelves[account.id]).length > 0) return 'results';
+  return inCloud === null || holdsProfile(inCloud) ? 'restore' : 'setup';
+}
+
+async function finish(link) {
+  const attempt = await vault.read(ATTEMPT);
+  await vault.remove(ATTEMPT);
+  if (link === null || attempt === null) return null;
+  const reply = new URL(link).searchParams;
+  if (reply.get('state') !== attempt.state)
+    throw new Error('The reply belongs to another sign-in.');
+  if (reply.get('error') === 'cancelled') return null;
+  if (!reply.get('ticket')) throw new Error('The provider reported an error.');
+  const providerToken = await api.claim(reply.get('ticket'), attempt.verifier);
+  const session = await api.signIn(attempt.provider, providerToken);
+  return inAccountsTurn(session.account.id, () => admit(session));
+}
+
+async function track(provider, steps) {
+  if (useSignIn.getState().provider) return;
+  useSignIn.setState({ provider, problem: null });
+  try {
+    useSignIn.setState({ next: await steps(), provider: null });
+  } catch (error) {
+    const problem = error instanceof Refusal ? error.message : 'Sign-in failed, try again.';
+    useSignIn.setState({ provider: null, problem });
+  }
+}
+
+export const signIn = (provider) =>
+  track(provider, async () => {
+    await refuseIfNotOffered(provider);
+    const [verifier, state] = [newSecret(), newSecret()];
+    await vault.save(ATTEMPT, { provider, verifier, state });
+    const url = api.signInUrl(provider, {
+      challenge: await sha256(verifier),
+      state,
+      platform: Platform.OS,
+    });
+    return finish(await visitForSignIn(url));
+  });
+
+/** Returns whether there is one. */
+export function finishInterruptedSignIn() {
+  const link = takeColdStartLink();
+  if (link) track('interrupted', () => finish(link));
+  return link !== null;
+}

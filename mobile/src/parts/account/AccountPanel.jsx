@@ -1,0 +1,55 @@
+import { PROVIDERS } from '@cgpa/core';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { signOut, switchAccount, unsavedAfterBackup } from '../../flows/accounts';
+import { Action, Cluster, Notice, Panel, Words } from '../../ui';
+import { counted, dotted } from '../../wording/phrases';
+import { Confirm } from '../forms/Confirm';
+import { useTask } from '../forms/useTask';
+import { ProfileLines } from './ProfileLines';
+import { SignInButton } from './SignInButton';
+import { useSyncState } from './useSyncState';
+
+/** Only the active account's profiles are shown. */
+export function AccountPanel({ account, active }) {
+  const { id, displayName, provider } = account;
+  const { needsSignIn } = useSyncState(id);
+  const task = useTask();
+  const [unsaved, setUnsaved] = useState(0);
+
+  async function signOutIfSaved() {
+    const count = await unsavedAfterBackup(id);
+    if (count === 0) await signOut(id);
+    else setUnsaved(count);
+  }
+
+  return (
+    <Panel testID="account-row" role="group" aria-label={displayName}>
+      <View>
+        <Words kind="section">{displayName}</Words>
+        <Words kind="caption">{dotted(PROVIDERS[provider], active && 'Current account')}</Words>
+      </View>
+      {active && <ProfileLines shelfId={id} />}
+      <Notice tone="bad" message={task.problem} />
+      <Cluster>
+        {!active && <Action label="Switch" onPress={() => switchAccount(id)} />}
+        {needsSignIn && <SignInButton provider={provider} label="Sign in again" />}
+        <Action
+          label="Sign out"
+          look="outlined"
+          busy={task.busy && 'Signing out…'}
+          onPress={() => task.run(signOutIfSaved)}
+        />
+      </Cluster>
+      {unsaved > 0 && (
+        <Confirm
+          title={`${counted(unsaved, 'change')} not backed up`}
+          message={`What is not backed up stays on this device, hidden until ${displayName} signs in here again.`}
+          label="Sign out anyway"
+          onConfirm={() => signOut(id)}
+          onClose={() => setUnsaved(0)}
+        />
+      )}
+    </Panel>
+  );
+}

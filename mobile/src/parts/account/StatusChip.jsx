@@ -1,0 +1,42 @@
+import { Chip } from 'react-native-paper';
+import { corner, lettering, size, usePalette } from '../../theme';
+import { Cluster, Words } from '../../ui';
+import { goTo } from '../navigation';
+import { useShownShelfId, useSyncState } from './useSyncState';
+
+const STATUSES = {
+  local: { label: 'Local only', tone: 'primary' },
+  synced: { label: 'Synced', tone: 'good' },
+  pending: { label: 'Pending', tone: 'caution' },
+  error: { label: 'Error', tone: 'bad' },
+};
+
+const LABEL = {
+  ...lettering.choice,
+  marginVertical: (size.touch - lettering.choice.lineHeight) / 2,
+};
+
+/** The backup status of the profile on screen. It leads to Backup. */
+export function StatusChip() {
+  const palette = usePalette();
+  const { label, tone } = STATUSES[useSyncState(useShownShelfId()).status];
+  return (
+    <Cluster justify="space-between">
+      <Words tone="secondary">Cloud status</Words>
+      <Chip
+        testID="backup-status"
+        accessibilityLabel={`Cloud status: ${label}`}
+        onPress={() => goTo('/backup')}
+        style={{
+          backgroundColor: palette[`${tone}Tint`],
+          borderColor: palette[tone],
+          borderWidth: 1,
+          borderRadius: corner.card,
+        }}
+        textStyle={[LABEL, { color: palette[tone] }]}
+      >
+        {label}
+      </Chip>
+    </Cluster>
+  );
+}

@@ -1,0 +1,32 @@
+// The Dashboard's content for a profile.
+import { memo } from 'react';
+import { Action, Notice } from '../../ui';
+import { Opener } from '../forms/Opener';
+import { openProfileEditor } from '../navigation';
+import { PredictionCard } from '../prediction/PredictionCard';
+import { AddTerm } from './AddTerm';
+import { KeyCard } from './KeyCard';
+import { TermList } from './TermList';
+import { TrendChart } from './TrendChart';
+
+export const Results = memo(function Results({ standing }) {
+  return (
+    <>
+      {standing.scale.missing && (
+        <Notice
+          tone="caution"
+          message="This profile's grading scale is not on this device. Your courses are safe."
+        >
+          <Action label="Choose a scale" look="outlined" onPress={openProfileEditor} />
+        </Notice>
+      )}
+      <KeyCard standing={standing} />
+      {standing.gradedTerms.length > 1 && <TrendChart standing={standing} />}
+      <TermList terms={standing.terms} />
+      <Opener label="Add term" icon="plus">
+        {(close) => <AddTerm standing={standing} onClose={close} />}
+      </Opener>
+      {!standing.scale.missing && <PredictionCard standing={standing} />}
+    </>
+  );
+});

@@ -1,0 +1,13 @@
+import { useState } from 'react';
+import { Action } from '../../ui';
+
+/** A button that opens a dialog. `children` is a function from `close` to that dialog. */
+export function Opener({ children, ...button }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Action {...button} onPress={() => setOpen(true)} />
+      {open && children(() => setOpen(false))}
+    </>
+  );
+}

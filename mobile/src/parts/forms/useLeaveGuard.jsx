@@ -1,0 +1,38 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef, useState } from 'react';
+import { Action, Prompt, Words } from '../../ui';
+
+/** Asks before typed text is lost. Draw `question`, and leave after a save through `leave`, which works once. */
+export function useLeaveGuard(dirty) {
+  const navigation = useNavigation();
+  const leaving = useRef(false);
+  const [heldBack, setHeldBack] = useState(null);
+
+  usePreventRemove(dirty, ({ data }) =>
+    leaving.current ? navigation.dispatch(data.action) : setHeldBack(data.action),
+  );
+
+  function leave(navigate) {
+    if (leaving.current) return;
+    leaving.current = true;
+    navigate();
+  }
+
+  function discard() {
+    setHeldBack(null);
+    leave(() => navigation.dispatch(heldBack));
+  }
+
+  const question = heldBack && (
+    <Prompt
+      title="Leave without saving?"
+      dismissLabel="Keep editing"
+      onDismiss={() => setHeldBack(null)}
+      actions={<Action label="Discard" look="danger" onPress={discard} />}
+    >
+      <Words>What you changed here has not been saved.</Words>
+    </Prompt>
+  );
+  return { leave, question };
+}

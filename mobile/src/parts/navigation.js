@@ -1,0 +1,38 @@
+// The app's addresses, and the ways between screens.
+import { router } from 'expo-router';
+
+// `navigate`, not `push`, so that a double tap opens one screen.
+export const goTo = (href) => router.navigate(href);
+
+export const openTerm = (id) => goTo(`/term/${id}`);
+
+export const openCourse = (id) => goTo(`/course/${id}`);
+
+export const openNewCourse = (termId) => goTo({ pathname: '/course/new', params: { termId } });
+
+export const openNewProfile = () => goTo('/profile');
+
+export const openProfileEditor = () => goTo({ pathname: '/profile', params: { edit: 'current' } });
+
+/** Leaves nothing to go back to, so that Android's back button does not return to a finished form. */
+export function goHome() {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace('/dashboard');
+}
+
+/** A screen that was opened by a link has nothing behind it. */
+export const goBackOr = (href) => (router.canGoBack() ? router.back() : router.replace(href));
+
+export const goBack = () => goBackOr('/');
+
+export const openScale = (id) => goTo(`/scales/${id}`);
+
+/** `purpose` is 'copy' or 'edit'. */
+export const openScaleEditor = (purpose, id) =>
+  goTo({ pathname: '/scales/editor', params: { [purpose]: id } });
+
+/** In place of the editor and of the scale that it copied, so that Back leads to the list. */
+export function showSavedScale(id) {
+  router.dismissTo('/scales');
+  router.push(`/scales/${id}`);
+}

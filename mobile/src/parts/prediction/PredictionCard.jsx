@@ -1,0 +1,27 @@
+import { outlookOf, predict, toHundredths } from '@cgpa/core';
+import { Action, Panel, Words } from '../../ui';
+import { targetSummary } from '../../wording/prediction';
+import { goTo } from '../navigation';
+
+function summaryOf(standing) {
+  const { targetCgpa } = standing.profile;
+  const outlook = outlookOf(standing);
+  if (targetCgpa === null || !outlook || standing.needGrade > 0)
+    return 'See what average your target CGPA needs.';
+  const prediction = predict(
+    standing.scale,
+    standing,
+    toHundredths(targetCgpa),
+    outlook.creditsLeft,
+  );
+  return targetSummary(targetCgpa, prediction, outlook.creditsLeft);
+}
+
+export function PredictionCard({ standing }) {
+  return (
+    <Panel title="Your target">
+      <Words>{summaryOf(standing)}</Words>
+      <Action label="Predict" icon="target" look="outlined" onPress={() => goTo('/prediction')} />
+    </Panel>
+  );
+}

@@ -1,0 +1,53 @@
+import { deleteRecord, editProfile } from '../../flows/results';
+import { useStanding } from '../../store/current';
+import { Action, Cluster } from '../../ui';
+import { Confirm } from '../forms/Confirm';
+import { Opener } from '../forms/Opener';
+import { goBack, openScaleEditor } from '../navigation';
+import { ScaleChange } from './ScaleChange';
+
+export function ScaleActions({ scale }) {
+  const profile = useStanding()?.profile;
+  const use = () => editProfile({ scaleId: scale.id, institutionType: scale.institutionType });
+
+  function remove() {
+    deleteRecord(scale);
+    goBack();
+  }
+
+  return (
+    <Cluster>
+      {profile && profile.scaleId !== scale.id && (
+        <Opener label="Use this scale">
+          {(close) => (
+            <ScaleChange profiles={[profile]} scale={scale} onConfirm={use} onClose={close} />
+          )}
+        </Opener>
+      )}
+      <Action
+        label="Copy scale"
+        look="outlined"
+        onPress={() => openScaleEditor('copy', scale.id)}
+      />
+      {!scale.builtIn && (
+        <>
+          <Action
+            label="Edit scale"
+            look="outlined"
+            onPress={() => openScaleEditor('edit', scale.id)}
+          />
+          <Opener label="Delete scale" look="quietDanger">
+            {(close) => (
+              <Confirm
+                title={`Delete ${scale.name}?`}
+                label="Delete"
+                onConfirm={remove}
+                onClose={close}
+              />
+            )}
+          </Opener>
+        </>
+      )}
+    </Cluster>
+  );
+}

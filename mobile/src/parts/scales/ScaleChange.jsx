@@ -1,0 +1,41 @@
+import { previewScaleChange } from '@cgpa/core';
+import { useState } from 'react';
+import { useCurrentShelf } from '../../store/current';
+import { Cluster, Figure, Pile, Words } from '../../ui';
+import { NO_FIGURE } from '../../wording/phrases';
+import { consequences } from '../../wording/scales';
+import { Confirm } from '../forms/Confirm';
+
+/** The confirm step before `profiles` move to `scale`, or to a new version of their own. */
+export function ScaleChange({ profiles, scale, ...confirm }) {
+  const shelf = useCurrentShelf();
+  const [previews] = useState(() =>
+    profiles.map((profile) => previewScaleChange(shelf, profile, scale)),
+  );
+  return (
+    <Confirm title={`Use ${scale.name}?`} label="Change scale" look="main" {...confirm}>
+      {previews.map((preview) => (
+        <Pile key={preview.profile.id}>
+          {previews.length > 1 && <Words kind="section">{preview.profile.name}</Words>}
+          <Cluster>
+            <Figure
+              tile
+              label="CGPA before"
+              value={preview.before.gpa ?? NO_FIGURE}
+              caption={preview.before.classLabel}
+            />
+            <Figure
+              tile
+              label="CGPA after"
+              value={preview.after.gpa ?? NO_FIGURE}
+              caption={preview.after.classLabel}
+            />
+          </Cluster>
+          {consequences(preview).map((line) => (
+            <Words key={line}>{line}</Words>
+          ))}
+        </Pile>
+      ))}
+    </Confirm>
+  );
+}

@@ -1,0 +1,103 @@
+// Edits a custom scale, or a new copy of any scale.
+import {
+  bandsHighestFirst,
+  classesHighestFirst,
+  fields,
+  MOST_BANDS,
+  MOST_CLASSES,
+  profilesUsing,
+  readScale,
+} from '@cgpa/core';
+import { useState } from 'react';
+import { newId, saveScale } from '../../flows/results';
+import { useCurrentShelf } from '../../store/current';
+import { Action, Cluster, Entry, Notice, Page, Words } from '../../ui';
+import { useForm } from '../forms/useForm';
+import { useLeaveGuard } from '../forms/useLeaveGuard';
+import { goBack, showSavedScale } from '../navigation';
+import { ScaleChange } from './ScaleChange';
+import { ROW_KINDS, ScaleRow } from './ScaleRow';
+
+const namesIn = (list) => Object.keys(ROW_KINDS[list].entries);
+
+const typedRow = (list, row = {}) => ({
+  id: newId(),
+  ...Object.fromEntries(namesIn(list).map((name) => [name, String(row[name] ?? '')])),
+});
+
+function typedFrom(source, copying) {
+  const copyName = `${source.name} (copy)`;
+  return {
+    id: copying ? newId() : source.id,
+    name: copying && fields.scaleName.accepts(copyName) ? copyName : source.name,
+    institutionType: source.institutionType,
+    maxPoints: String(source.maxPoints),
+    bands: bandsHighestFirst(source).map((band) => typedRow('bands', band)),
+    classes: classesHighestFirst(source).map((row) => typedRow('classes', row)),
+  };
+}
+
+function Rows({ title, list, most, form: { typed, errors, change } }) {
+  const add = () => change({ [list]: [...typed[list], typedRow(list)] });
+  return (
+    <>
+      <Words kind="section">{title}</Words>
+      {typed[list].map((row, position) => {
+        const invalid = namesIn(list).filter((name) => errors[`${list}[${position}].${name}`]);
+        return (
+          <ScaleRow key={row.id} list={list} row={row} invalid={invalid.join()} change={change} />
+        );
+      })}
+      {typed[list].length < most && (
+        <Action label={`Add ${ROW_KINDS[list].noun}`} icon="plus" look="outlined" onPress={add} />
+      )}
+    </>
+  );
+}
+
+export function ScaleEditor({ source, copying }) {
+  const form = useForm(() => typedFrom(source, copying), readScale);
+  const guard = useLeaveGuard(form.dirty);
+  const users = profilesUsing(useCurrentShelf(), form.typed.id);
+  const [toConfirm, setToConfirm] = useState(null);
+
+  function store(scale) {
+    saveScale(scale);
+    guard.leave(copying ? () => showSavedScale(scale.id) : goBack);
+  }
+
+  const footer = (
+    <Action
+      label="Save scale"
+      onPress={() => form.submit(users.length > 0 ? setToConfirm : store)}
+    />
+  );
+  // Every fault is named once, in the list at the top.
+  const marked = (name) => ({ ...form.bind(name), error: null, invalid: name in form.errors });
+
+  return (
+    <Page
+      title={copying ? 'New scale' : 'Edit scale'}
+      onBack={goBack}
+      footer={footer}
+      scrollRef={form.scrollRef}
+    >
+      <Notice tone="bad" message={[form.problem, ...form.faults]} />
+      <Cluster>
+        <Entry label="Scale name" basis={280} {...marked('name')} />
+        <Entry label="Maximum points" basis={110} inputMode="decimal" {...marked('maxPoints')} />
+      </Cluster>
+      <Rows title="Grades" list="bands" most={MOST_BANDS} form={form} />
+      <Rows title="Classes" list="classes" most={MOST_CLASSES} form={form} />
+      {toConfirm && (
+        <ScaleChange
+          profiles={users}
+          scale={toConfirm}
+          onConfirm={() => store(toConfirm)}
+          onClose={() => setToConfirm(null)}
+        />
+      )}
+      {guard.question}
+    </Page>
+  );
+}

@@ -1,0 +1,53 @@
+// One band or one class in the scale editor.
+import { memo } from 'react';
+import { Action, Cluster, Entry, fit, Panel } from '../../ui';
+
+export const ROW_KINDS = {
+  bands: {
+    noun: 'band',
+    entries: {
+      letter: { label: 'Letter', basis: 48, autoCapitalize: 'characters' },
+      minScore: { label: 'Min score', basis: 62, inputMode: 'numeric' },
+      maxScore: { label: 'Max score', basis: 62, inputMode: 'numeric' },
+      points: { label: 'Points', basis: 56, inputMode: 'decimal' },
+    },
+  },
+  classes: {
+    noun: 'class',
+    entries: {
+      label: { label: 'Class name', basis: 200 },
+      minCgpa: { label: 'Min CGPA', basis: 100, inputMode: 'decimal' },
+      maxCgpa: { label: 'Max CGPA', basis: 100, inputMode: 'decimal' },
+    },
+  },
+};
+
+/** `invalid` lists the fields at fault as one string, so that an unchanged row is not redrawn. */
+export const ScaleRow = memo(function ScaleRow({ list, row, invalid, change }) {
+  const { noun, entries } = ROW_KINDS[list];
+  const replaceWith = (...rows) =>
+    change((typed) => ({
+      [list]: typed[list].flatMap((other) => (other.id === row.id ? rows : other)),
+    }));
+  return (
+    <Panel testID={`${noun}-row`} role="group" aria-label={`${noun} ${row.letter ?? row.label}`}>
+      <Cluster>
+        {Object.entries(entries).map(([name, entry]) => (
+          <Entry
+            key={name}
+            {...entry}
+            value={row[name]}
+            invalid={invalid.includes(name)}
+            onChangeText={(text) => replaceWith({ ...row, [name]: text })}
+          />
+        ))}
+      </Cluster>
+      <Action
+        label={`Remove ${noun}`}
+        look="quietDanger"
+        onPress={() => replaceWith()}
+        style={[fit.start, fit.tucked]}
+      />
+    </Panel>
+  );
+});

@@ -1,0 +1,31 @@
+import { bandsHighestFirst, classesHighestFirst } from '@cgpa/core';
+import { Pair, Panel, Pile } from '../../ui';
+import { dotted } from '../../wording/phrases';
+import { boundsOf, pointsOf, scoresOf } from '../../wording/scales';
+
+export function ScaleTable({ scale }) {
+  return (
+    <>
+      <Panel title="Grades">
+        <Pile space="tiny">
+          {bandsHighestFirst(scale).map((band) => (
+            <Pair
+              key={band.letter}
+              name={dotted(band.letter, scoresOf(band))}
+              value={pointsOf(band)}
+            />
+          ))}
+        </Pile>
+      </Panel>
+      {scale.classes.length > 0 && (
+        <Panel title="Classes">
+          <Pile space="tiny">
+            {classesHighestFirst(scale).map((row) => (
+              <Pair key={row.minCgpa} name={row.label} value={boundsOf(row)} />
+            ))}
+          </Pile>
+        </Panel>
+      )}
+    </>
+  );
+}

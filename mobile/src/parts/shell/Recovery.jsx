@@ -1,0 +1,47 @@
+// Shown in place of the app when the stored results cannot be opened. Nothing is overwritten.
+import { liveRecords } from '@cgpa/core';
+import { openRecords, resumeRecordsFrom, useStorageHealth } from '../../store/records';
+import { NOTHING_STORED } from '../../store/storedFormat';
+import { Action, Notice, Page, Panel, Words } from '../../ui';
+import { counted } from '../../wording/phrases';
+
+const CAUSES = {
+  unreadable:
+    'This device did not let the app read your saved results. Nothing has been changed. If trying again fails, restart the device.',
+  damaged: 'Your saved results are damaged. They will be set aside, not overwritten.',
+  unknownVersion:
+    'Your results were saved by another version of the app, and have been left untouched. Install the latest version, then try again.',
+};
+
+const coursesIn = (state) =>
+  Object.values(state.shelves).flatMap((shelf) => liveRecords(shelf, 'course')).length;
+
+export function Recovery() {
+  const { fault, goodCopy } = useStorageHealth();
+  return (
+    <Page title="Your results did not open">
+      <Notice tone="bad" message={CAUSES[fault]} />
+      <Action label="Try again" onPress={openRecords} />
+      {goodCopy && fault !== 'unknownVersion' && (
+        <Panel title="Last good copy">
+          <Words>It holds {counted(coursesIn(goodCopy), 'course')}.</Words>
+          <Action
+            label="Use the last good copy"
+            look="outlined"
+            onPress={() => resumeRecordsFrom(goodCopy)}
+          />
+        </Panel>
+      )}
+      {!goodCopy && fault === 'damaged' && (
+        <Panel title="There is no good copy">
+          <Words>You can start afresh, then sign in to restore anything that you backed up.</Words>
+          <Action
+            label="Start afresh"
+            look="outlined"
+            onPress={() => resumeRecordsFrom(NOTHING_STORED)}
+          />
+        </Panel>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,90 @@
+import { bandsHighestFirst, isFailing } from '@cgpa/core';
+import { memo, useCallback, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { deleteCourse, regradeCourse } from '../../flows/results';
+import { gap } from '../../theme';
+import { fit, Panel, Picker, Tappable, useTextScale, Words } from '../../ui';
+import { SwipeAway } from '../../ui/SwipeAway';
+import { counted, dotted } from '../../wording/phrases';
+import { gradeEntry, pointsOf } from '../../wording/scales';
+import { openCourse } from '../navigation';
+
+const LEAST_DETAILS_WIDTH = 130;
+const ACCESSIBLE_ACTIONS = [{ name: 'delete', label: 'Delete course' }];
+
+const captionOf = (course, band) =>
+  dotted(
+    `${counted(course.credits, 'credit')}${band ? ` × ${pointsOf(band)}` : ''}`,
+    course.score !== null && `Score ${course.score}`,
+  );
+
+function gradeTone(band) {
+  if (!band) return 'caution';
+  return isFailing(band) ? 'bad' : undefined;
+}
+
+/** Takes only values that keep their identity, so that one edit redraws one row. */
+export const CourseRow = memo(function CourseRow({ course, band, duplicate, scale }) {
+  const { id, code } = course;
+  const dragged = useRef(false);
+  const noteDrag = useCallback(() => {
+    dragged.current = true;
+  }, []);
+  const remove = useCallback(() => deleteCourse(id), [id]);
+  const flexBasis = LEAST_DETAILS_WIDTH * useTextScale();
+  return (
+    <SwipeAway onAway={remove} onDrag={noteDrag}>
+      <Panel flush testID="course-row" style={styles.row}>
+        <Tappable
+          accessibilityActions={ACCESSIBLE_ACTIONS}
+          onAccessibilityAction={remove}
+          onPointerDown={() => (dragged.current = false)}
+          onPress={() => !dragged.current && openCourse(id)}
+          style={[styles.details, { flexBasis }]}
+        >
+          <View style={fit.rest}>
+            <Words kind="strong">{code}</Words>
+            {course.title !== '' && (
+              <Words kind="caption" tone="text">
+                {course.title}
+              </Words>
+            )}
+            <Words kind="caption">{captionOf(course, band)}</Words>
+            {duplicate && (
+              <Words kind="caption" tone="caution">
+                Duplicate: not counted. Delete it or change its code.
+              </Words>
+            )}
+          </View>
+        </Tappable>
+        <View style={styles.grade}>
+          <Picker
+            testID="grade-picker"
+            name={`Grade for ${code}`}
+            options={bandsHighestFirst(scale).map((option) => ({
+              value: option.letter,
+              label: gradeEntry(option),
+            }))}
+            value={band?.letter}
+            shown={band?.letter ?? 'Needs grade'}
+            tone={gradeTone(band)}
+            onChange={(letter) => regradeCourse({ id, letter })}
+          />
+        </View>
+      </Panel>
+    </SwipeAway>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+  },
+  details: { flexGrow: 1, flexShrink: 1, paddingLeft: gap.large, paddingVertical: gap.small },
+  grade: { padding: gap.small, maxWidth: '100%' },
+});

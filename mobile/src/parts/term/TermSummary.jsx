@@ -1,0 +1,30 @@
+import { gap } from '../../theme';
+import { Cluster, Figure, Panel, Words } from '../../ui';
+import { counted, NO_FIGURE } from '../../wording/phrases';
+import { NO_CLASS } from '../../wording/remarks';
+import { View } from 'react-native';
+
+/** Kept low, since it stays in view while the list scrolls. */
+export function TermSummary({ term }) {
+  return (
+    <Panel keyCard style={{ paddingVertical: gap.small }}>
+      <Cluster justify="space-between" style={{ rowGap: 0 }}>
+        <Figure
+          label="Term GPA"
+          kind="figure"
+          tone="primary"
+          value={term.gpa ?? NO_FIGURE}
+          testID="term-gpa"
+        />
+        <View style={{ maxWidth: '100%' }}>
+          {term.gpa !== null && (
+            <Words kind="strong" tone="goldText" testID="term-class">
+              {term.classLabel ?? NO_CLASS}
+            </Words>
+          )}
+          <Words kind="caption">{counted(term.credits, 'credit')}</Words>
+        </View>
+      </Cluster>
+    </Panel>
+  );
+}

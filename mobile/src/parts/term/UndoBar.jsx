@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { undoDeletes } from '../../flows/results';
+import { useUndo } from '../../store/activity';
+import { corner, gap, usePalette } from '../../theme';
+import { Action, Cluster, Words } from '../../ui';
+import { counted } from '../../wording/phrases';
+
+export function UndoBar() {
+  const palette = usePalette();
+  const courses = useUndo((undo) => undo.courses);
+  if (courses.length === 0) return null;
+  return (
+    <Cluster justify="space-between" style={[styles.bar, { backgroundColor: palette.primaryTint }]}>
+      <Words role="alert">{`${courses.length === 1 ? courses[0].code : counted(courses.length, 'course')} deleted.`}</Words>
+      <Action label="Undo" icon="rotate-ccw" look="quiet" onPress={undoDeletes} />
+    </Cluster>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderRadius: corner.control, paddingLeft: gap.large, paddingRight: gap.tiny },
+});

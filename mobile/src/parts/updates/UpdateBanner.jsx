@@ -1,0 +1,27 @@
+import { postpone, useUpdate } from '../../flows/updates';
+import { openPage } from '../../services/browser';
+import { Action, Cluster, Notice } from '../../ui';
+
+export const UpdateButton = ({ update: { storeUrl } }) =>
+  storeUrl && <Action label="Update" onPress={() => openPage(storeUrl)} />;
+
+export const availability = ({ version, important }) =>
+  `Version ${version} is available.${important ? ' This update is important.' : ''}`;
+
+export function UpdateBanner() {
+  const update = useUpdate();
+  if (!update || update.hidden) return null;
+  return (
+    <Notice
+      testID="update-banner"
+      tone={update.important ? 'caution' : 'primary'}
+      title={availability(update)}
+      message={update.notes}
+    >
+      <Cluster justify="flex-end">
+        <Action label="Later" look="quiet" onPress={() => postpone(update.version)} />
+        <UpdateButton update={update} />
+      </Cluster>
+    </Notice>
+  );
+}

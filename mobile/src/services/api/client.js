@@ -1,0 +1,60 @@
+// The app's calls to its backend. Imports name their extension, because Node runs this too.
+import { readRelease } from '@cgpa/core';
+import axios from 'axios';
+import { ApiFailure, failureForStatus } from './failure.js';
+import {
+  readConfirmation,
+  readProviders,
+  readProviderToken,
+  readPull,
+  readPushOf,
+  readSession,
+  readTokens,
+} from './replies.js';
+
+const TIMEOUT_MS = 10_000;
+
+/** Each call is handed its own token, so a retry can never go out as another account. */
+export function apiAt(baseURL, axiosOptions) {
+  const http = axios.create({
+    baseURL,
+    timeout: TIMEOUT_MS,
+    validateStatus: null,
+    ...axiosOptions,
+  });
+
+  async function call(method, url, read, { token, ...request }) {
+    if (!baseURL) throw new ApiFailure('noBackend');
+    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    // Android reports a time-out as a network error, so the two are one kind.
+    const { status, data } = await http.request({ method, url, headers, ...request }).catch(() => {
+      throw new ApiFailure('unreachable');
+    });
+    if (status >= 300) throw failureForStatus(status, data);
+    const value = read(data);
+    if (value === null) throw new ApiFailure('badReply');
+    return value;
+  }
+
+  return {
+    latestRelease: (platform) => call('get', '/app/version', readRelease, { params: { platform } }),
+    providers: () => call('get', '/auth/providers', readProviders, {}),
+    signInUrl: (provider, params) => http.getUri({ url: `/auth/${provider}/start`, params }),
+    claim: (ticket, verifier) =>
+      call('post', '/auth/claim', readProviderToken, { data: { ticket, verifier } }),
+    signIn: (provider, providerToken) =>
+      call('post', `/auth/${provider}`, readSession, { data: { providerToken } }),
+    refresh: (refreshToken) =>
+      call('post', '/auth/refresh', readTokens, { data: { refreshToken } }),
+    logOut: ({ sessionToken: token, refreshToken }) =>
+      call('post', '/auth/logout', readConfirmation('signedOut'), {
+        token,
+        data: { refreshToken },
+      }),
+    push: (token, records) =>
+      call('post', '/sync/push', readPushOf(records), { token, data: { records } }),
+    pull: (token, profileId) =>
+      call('get', '/sync/pull', readPull, { token, params: { profileId } }),
+    deleteAccount: (token) => call('delete', '/account', readConfirmation('deleted'), { token }),
+  };
+}

@@ -1,0 +1,23 @@
+// Every way that a call to the backend can fail. Callers decide by `kind` alone.
+const MESSAGES = {
+  noBackend: 'This copy of the app has no backup server.',
+  unreachable: 'The server could not be reached.',
+  unavailable: 'The server is having trouble.',
+  badReply: "The server's reply could not be understood.",
+  unauthorized: 'Your session has ended. Sign in again to back up.',
+  refused: 'The server refused the request.',
+};
+
+export class ApiFailure extends Error {
+  constructor(kind, message = MESSAGES[kind]) {
+    super(message);
+    this.name = 'ApiFailure';
+    this.kind = kind;
+  }
+}
+
+export function failureForStatus(status, body) {
+  if (status === 401) return new ApiFailure('unauthorized');
+  if (status === 408 || status === 429 || status >= 500) return new ApiFailure('unavailable');
+  return new ApiFailure('refused', typeof body?.message === 'string' ? body.message : undefined);
+}

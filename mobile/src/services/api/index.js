@@ -1,0 +1,6 @@
+import { BACKEND_URL } from '../addresses';
+import { apiAt } from './client.js';
+
+export { ApiFailure } from './failure.js';
+
+export const api = apiAt(BACKEND_URL);

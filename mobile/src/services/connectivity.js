@@ -1,0 +1,17 @@
+// Hints that now is a good time to try the network.
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { AppState } from 'react-native';
+
+// Both fields start out undefined, which is no reason not to try.
+const looksOnline = (state) => state.isConnected !== false && state.isInternetReachable !== false;
+
+export const isOnline = () => getNetworkStateAsync().then(looksOnline, () => true);
+
+/** Calls back on each reconnect and each return to the foreground. Returns how to stop. */
+export function onChanceToConnect(callback) {
+  const subscriptions = [
+    addNetworkStateListener((state) => looksOnline(state) && callback()),
+    AppState.addEventListener('change', (state) => state === 'active' && callback()),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}

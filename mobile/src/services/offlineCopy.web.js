@@ -1,0 +1,23 @@
+// Registers the service worker that lets the web build open with no network.
+let touched = false;
+
+for (const event of ['pointerdown', 'keydown']) {
+  window.addEventListener(event, () => (touched = true), { capture: true, once: true });
+}
+
+export function keepOfflineCopy() {
+  const { serviceWorker } = navigator;
+  // Browsers offer none over plain http, and the development server builds none.
+  if (!serviceWorker || __DEV__) return;
+  if (serviceWorker.controller) {
+    // A new build takes over now only if the student has not begun. Otherwise it waits for the next visit.
+    serviceWorker.addEventListener('controllerchange', () => {
+      if (!touched && !window.opener) window.location.reload();
+    });
+  }
+  // Registering needs the network, and the next visit tries again.
+  serviceWorker
+    .register('/sw.js')
+    .then((registration) => registration.update())
+    .catch(() => {});
+}

@@ -1,0 +1,22 @@
+// What is going on right now. None of it is stored.
+import { create } from 'zustand';
+
+/** The courses that "Undo" would bring back, and their shelf. */
+export const useUndo = create(() => ({ shelfId: null, courses: [] }));
+
+/** `next` is where a finished sign-in leads: 'results', 'restore' or 'setup'. */
+export const useSignIn = create(() => ({ provider: null, problem: null, next: null }));
+
+export const useUpdateCheck = create(() => ({ checking: false, failed: false, wokeAt: 0 }));
+
+/** By account id. `waiting` means that a backup could not get through, and will be tried again. */
+export const useBackups = create(() => ({}));
+
+export const AT_REST = { running: false, waiting: false, lastError: null, needsSignIn: false };
+
+export const backupOf = (backups, accountId) => backups[accountId] ?? AT_REST;
+
+export const noteBackup = (accountId, change) =>
+  useBackups.setState((backups) => ({
+    [accountId]: { ...backupOf(backups, accountId), ...change },
+  }));

@@ -1,0 +1,59 @@
+// Whose results are on screen, derived from the stored state.
+import { findLive, liveRecords, standingOf } from '@cgpa/core';
+import { useRecords } from './records';
+import { DEVICE } from './storedFormat';
+
+/** Many components ask about one state, and a shelf outlives many states. */
+function oncePerObject(derive) {
+  const derived = new WeakMap();
+  return (source) => {
+    if (!derived.has(source)) derived.set(source, derive(source));
+    return derived.get(source);
+  };
+}
+
+export const activeAccountOf = (state) => state.accounts[state.activeAccountId] ?? null;
+
+export const shelfIdOf = (profile) => profile.accountId ?? DEVICE;
+
+export const profilesOn = oncePerObject((shelf) =>
+  liveRecords(shelf, 'profile').sort(
+    (a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id),
+  ),
+);
+
+/** Only the active account's shelf and the device's are ever looked at. */
+export function profileOf(state) {
+  const shelves = [activeAccountOf(state)?.id, DEVICE].flatMap((id) => state.shelves[id] ?? []);
+  const chosen = shelves
+    .map((shelf) => findLive(shelf, 'profile', state.activeProfileId))
+    .find(Boolean);
+  return chosen ?? shelves.flatMap(profilesOn)[0] ?? null;
+}
+
+export const newProfileShelfIdOf = (state) => activeAccountOf(state)?.id ?? DEVICE;
+
+export function currentShelfIdOf(state) {
+  const profile = profileOf(state);
+  return profile ? shelfIdOf(profile) : newProfileShelfIdOf(state);
+}
+
+const standingsOn = oncePerObject((shelf) =>
+  oncePerObject((profile) => standingOf(shelf, profile)),
+);
+
+function currentStandingOf(state) {
+  const profile = profileOf(state);
+  return profile && standingsOn(state.shelves[shelfIdOf(profile)])(profile);
+}
+
+export const useStanding = () => useRecords(currentStandingOf);
+
+export const useCurrentShelf = () => useRecords((state) => state.shelves[currentShelfIdOf(state)]);
+
+export const useActiveAccount = () => useRecords(activeAccountOf);
+
+export const useHasProfile = () => useRecords((state) => profileOf(state) !== null);
+
+export const useIsNewcomer = () =>
+  useRecords((state) => profileOf(state) === null && Object.keys(state.accounts).length === 0);

@@ -1,0 +1,2 @@
+// Nothing else writes to a phone app's storage. See the web twin.
+export const onWriteFromOtherTab = () => () => {};

@@ -1,0 +1,5 @@
+export function onWriteFromOtherTab(key, callback) {
+  const listener = (event) => event.key === key && callback();
+  window.addEventListener('storage', listener);
+  return () => window.removeEventListener('storage', listener);
+}

@@ -1,0 +1,36 @@
+// Small things that the app remembers beside the results. Losing one costs nothing, so whatever
+// cannot be read falls back to its default.
+import { readRelease, readVersion } from '@cgpa/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+const remembered = (name, read) =>
+  create(
+    persist(() => read({}), {
+      name,
+      version: 1,
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+      merge: (stored) => read(stored ?? {}),
+    }),
+  );
+
+const timeOrNull = (time) => (Number.isFinite(time) ? time : null);
+
+export const THEMES = ['system', 'light', 'dark'];
+
+export const usePreferences = remembered('cgpa.preferences', ({ theme }) => ({
+  theme: THEMES.includes(theme) ? theme : 'system',
+}));
+
+export const useUpdateMemory = remembered('cgpa.updates', (stored) => ({
+  attemptedAt: timeOrNull(stored.attemptedAt),
+  checkedAt: timeOrNull(stored.checkedAt),
+  release: readRelease(stored.release),
+  skippedVersion: readVersion(stored.skippedVersion),
+  later: { version: readVersion(stored.later?.version), at: timeOrNull(stored.later?.at) },
+}));
+
+export const openPreferences = () =>
+  Promise.all([usePreferences, useUpdateMemory].map((store) => store.persist.rehydrate()));

@@ -1,0 +1,78 @@
+// The store of students' results. Records and their not-yet-backed-up marks share one key,
+// because iOS does not write several keys atomically.
+import { Refusal } from '@cgpa/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { guardedStorage } from './guardedStorage';
+import { onWriteFromOtherTab } from './otherTabs';
+import { FORMAT_VERSION, NOTHING_STORED, RECORDS_KEY } from './storedFormat';
+
+// Android cannot read back a value of much over 2 MB.
+const MOST_BYTES = 1_500_000;
+
+export const useStorageHealth = create(() => ({
+  opened: false,
+  fault: null,
+  goodCopy: null,
+  wasEmpty: false,
+  writeFailed: false,
+}));
+
+const storage = guardedStorage(
+  AsyncStorage,
+  {
+    getState: () => useRecords.getState(),
+    setState: (...change) => useRecords.setState(...change),
+  },
+  useStorageHealth.setState,
+);
+
+export const useRecords = create(
+  persist(() => NOTHING_STORED, {
+    name: RECORDS_KEY,
+    version: FORMAT_VERSION,
+    storage,
+    skipHydration: true,
+    merge: (stored) => stored,
+  }),
+);
+
+export async function openRecords() {
+  useStorageHealth.setState({ opened: false });
+  await useRecords.persist.rehydrate();
+  useStorageHealth.setState({ opened: true });
+}
+
+export const isUsable = ({ opened, fault }) => opened && !fault;
+
+export const resumeRecordsFrom = storage.resumeFrom;
+
+export const saveAgain = storage.setItem;
+
+export const followOtherTabs = () => onWriteFromOtherTab(RECORDS_KEY, saveAgain);
+
+const bytesOf = (state) => new TextEncoder().encode(JSON.stringify(state)).length;
+
+/** `always` is for changes that must work on a full device, such as deleting. */
+export function changeRecords(change, { always = false } = {}) {
+  if (!isUsable(useStorageHealth.getState()))
+    throw new Refusal('Your results have not opened yet.');
+  const before = useRecords.getState();
+  const after = { ...before, ...change(before) };
+  const bytes = always ? 0 : bytesOf(after);
+  if (bytes > MOST_BYTES && bytes > bytesOf(before)) {
+    throw new Refusal(
+      'This device is full: it holds about 5,000 courses. Deleting some makes room after 30 days.',
+    );
+  }
+  useRecords.setState(after, true);
+}
+
+export const withShelves = (state, shelves) => ({ shelves: { ...state.shelves, ...shelves } });
+
+export const changeShelf = (shelfId, change, options) =>
+  changeRecords(
+    (state) => withShelves(state, { [shelfId]: change(state.shelves[shelfId]) }),
+    options,
+  );

@@ -1,0 +1,99 @@
+// Every colour, gap, corner and type style in the app. LOOK.md explains them.
+import { createContext, useContext } from 'react';
+import { BROWSER_TEXT_SCALE } from './browserTextScale';
+
+const SHARED = { gold: '#C9961A', onHeader: '#FFFFFF', scrim: 'rgba(2, 6, 23, 0.6)' };
+
+export const PALETTES = {
+  light: {
+    ...SHARED,
+    header: '#1B3A6B',
+    primary: '#1B3A6B',
+    onPrimary: '#FFFFFF',
+    primaryTint: '#E7EDF7',
+    goldText: '#856008',
+    page: '#F4F6FA',
+    card: '#FFFFFF',
+    hairline: '#E2E8F0',
+    inputBorder: '#7C8AA0',
+    text: '#0F172A',
+    secondary: '#56657A',
+    good: '#15803D',
+    goodTint: '#F0FDF4',
+    bad: '#B91C1C',
+    badTint: '#FEF2F2',
+    caution: '#B45309',
+    cautionTint: '#FFFBEB',
+  },
+  dark: {
+    ...SHARED,
+    header: '#122A4F',
+    primary: '#9DBDF5',
+    onPrimary: '#0F172A',
+    primaryTint: '#1C2F4F',
+    goldText: '#E3B341',
+    page: '#0F172A',
+    card: '#1E293B',
+    hairline: '#334155',
+    inputBorder: '#7C8AA0',
+    text: '#F1F5F9',
+    secondary: '#94A3B8',
+    good: '#6EE7A0',
+    goodTint: '#12301F',
+    bad: '#FCA5A5',
+    badTint: '#3B1619',
+    caution: '#FBBF5A',
+    cautionTint: '#372709',
+  },
+};
+
+export const PaletteContext = createContext(PALETTES.light);
+
+export const usePalette = () => useContext(PaletteContext);
+
+export const gap = { tiny: 4, small: 8, medium: 12, large: 16, wide: 24 };
+
+export const corner = { control: 8, card: 12, sheet: 16 };
+
+export const size = {
+  touch: 48,
+  textLine: 32,
+  icon: 20,
+  keyEdge: 4,
+  emblem: 72,
+  list: 260,
+  dialog: 440,
+  page: 680,
+  widePage: 920,
+  twoColumnsFrom: 700,
+};
+
+export const FONT = {
+  400: 'Inter_400Regular',
+  600: 'Inter_600SemiBold',
+  700: 'Inter_700Bold',
+  800: 'Inter_800ExtraBold',
+};
+
+const face = (points, weight, leading = 1.35) => ({
+  fontFamily: FONT[weight],
+  fontSize: points * BROWSER_TEXT_SCALE,
+  lineHeight: Math.round(points * BROWSER_TEXT_SCALE * leading),
+});
+
+const figureFace = (points) => ({ ...face(points, 800, 1.2), fontVariant: ['tabular-nums'] });
+
+export const lettering = {
+  hero: figureFace(52),
+  figure: figureFace(30),
+  metric: figureFace(20),
+  title: face(22, 800, 1.25),
+  section: face(16, 700),
+  strong: face(15, 700),
+  body: face(15, 400, 1.45),
+  // Safari zooms in on a field with smaller text.
+  input: face(16, 400),
+  caption: face(13, 400),
+  choice: face(13, 600),
+  label: face(12, 600),
+};

@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+import { corner, gap, usePalette } from '../theme';
+import { Glyph } from './Glyph';
+import { Tappable } from './Tappable';
+import { Words } from './Words';
+
+const LOOKS = {
+  main: { text: 'onPrimary', fill: 'primary', edge: 'primary' },
+  outlined: { text: 'primary', edge: 'inputBorder' },
+  quiet: { text: 'primary' },
+  danger: { text: 'onPrimary', fill: 'bad', edge: 'bad' },
+  quietDanger: { text: 'bad' },
+};
+
+/** A button. While `busy` it shows that text in place of its label, and takes no taps. */
+export function Action({ label, onPress, look = 'main', icon, busy, disabled, style, ...props }) {
+  const palette = usePalette();
+  const { text, fill, edge } = LOOKS[look];
+  // A browser changes screens at once, so a double tap's second half would land on the next one.
+  const press = (event) => !(event?.nativeEvent?.detail > 1) && onPress();
+  const surface = {
+    backgroundColor: palette[fill] ?? 'transparent',
+    borderColor: palette[edge] ?? 'transparent',
+  };
+  return (
+    <Tappable
+      aria-label={busy || label}
+      disabled={Boolean(disabled || busy)}
+      onPress={press}
+      style={[styles.button, surface, edge && styles.boxed, disabled && styles.disabled, style]}
+      rowStyle={styles.content}
+      {...props}
+    >
+      {icon && <Glyph name={icon} tone={text} />}
+      <Words kind="strong" tone={text} style={styles.label}>
+        {busy || label}
+      </Words>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: corner.control, borderWidth: 1, padding: gap.small },
+  boxed: { paddingHorizontal: gap.large },
+  disabled: { opacity: 0.5 },
+  content: { justifyContent: 'center' },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+import { corner, gap, usePalette } from '../theme';
+import { Labelled } from './Labelled';
+import { Cluster } from './layout';
+import { Tappable } from './Tappable';
+import { Words } from './Words';
+
+/**
+ * One-tap chips for `options` of `{ value, label }`. `name` stands in when no `label` is shown.
+ * `across` lines them up in that many columns, where their text allows.
+ */
+export function Choice({ label, name = label, options, value, onChange, across, error, hint }) {
+  const palette = usePalette();
+  const column = across && { flexGrow: 1, minWidth: `${100 / (across + 1)}%` };
+  return (
+    <Labelled label={label} error={error} hint={hint}>
+      <Cluster role="group" aria-label={label ? undefined : name}>
+        {options.map((option, position) => {
+          const selected = option.value === value;
+          const surface = selected
+            ? { backgroundColor: palette.primary, borderColor: palette.primary }
+            : { backgroundColor: palette.card, borderColor: palette.inputBorder };
+          return (
+            <Tappable
+              key={position}
+              aria-pressed={selected}
+              accessibilityState={{ selected }}
+              onPress={() => onChange(option.value)}
+              style={[styles.chip, surface, column]}
+              rowStyle={styles.content}
+            >
+              <Words kind="choice" tone={selected ? 'onPrimary' : 'text'}>
+                {option.label}
+              </Words>
+            </Tappable>
+          );
+        })}
+      </Cluster>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    borderRadius: corner.card,
+    borderWidth: 1,
+    paddingHorizontal: gap.medium,
+    paddingVertical: gap.tiny,
+  },
+  content: { justifyContent: 'center' },
+});

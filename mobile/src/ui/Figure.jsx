@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { corner, gap, usePalette } from '../theme';
+import { Words } from './Words';
+
+/** A labelled figure. As a `tile` it has a ground of its own, and shares its row evenly. */
+export function Figure({ label, value, caption, kind = 'metric', tone, tile, testID }) {
+  const palette = usePalette();
+  return (
+    <View style={[styles.figure, tile && [styles.tile, { backgroundColor: palette.page }]]}>
+      <Words kind="label">{label}</Words>
+      <Words kind={kind} tone={tone} testID={testID}>
+        {value}
+      </Words>
+      {caption && <Words kind="caption">{caption}</Words>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { maxWidth: '100%' },
+  tile: {
+    flexGrow: 1,
+    minWidth: '45%',
+    alignSelf: 'stretch',
+    padding: gap.medium,
+    borderRadius: corner.control,
+  },
+});

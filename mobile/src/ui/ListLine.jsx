@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { gap, usePalette } from '../theme';
+import { Glyph } from './Glyph';
+import { fit } from './layout';
+import { Tappable } from './Tappable';
+import { Words } from './Words';
+
+/** A row of a flush Panel: title and caption on the left, value and chevron on the right. */
+export function ListLine({ title, caption, value, first, ...props }) {
+  const palette = usePalette();
+  return (
+    <Tappable
+      style={[styles.line, !first && { borderTopWidth: 1, borderColor: palette.hairline }]}
+      {...props}
+    >
+      <View style={fit.rest}>
+        <Words kind="strong">{title}</Words>
+        {caption && <Words kind="caption">{caption}</Words>}
+      </View>
+      {value && (
+        <Words kind="metric" style={styles.value}>
+          {value}
+        </Words>
+      )}
+      <Glyph name="chevron-right" />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingLeft: gap.large, paddingRight: gap.small, paddingVertical: gap.medium },
+  value: { flexShrink: 0 },
+});

@@ -1,0 +1,81 @@
+// A whole screen: the navy bar, the content at a readable width, and a footer above the keyboard.
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { gap, size, usePalette } from '../theme';
+import { Glyph } from './Glyph';
+import { fit } from './layout';
+import { Tappable } from './Tappable';
+import { Words } from './Words';
+
+export const columnOf = (wide) => [styles.column, { maxWidth: wide ? size.widePage : size.page }];
+
+function TopBar({ title, caption, onBack, wide }) {
+  const palette = usePalette();
+  return (
+    <View style={{ backgroundColor: palette.header, paddingTop: useSafeAreaInsets().top }}>
+      <View style={[columnOf(wide), styles.bar]}>
+        {onBack && (
+          <Tappable aria-label="Back" onPress={onBack} style={styles.back}>
+            <Glyph name="chevron-left" tone="onHeader" />
+            <Words kind="choice" tone="onHeader">
+              Back
+            </Words>
+          </Tappable>
+        )}
+        <View style={styles.heading}>
+          <Words kind="title" tone="onHeader">
+            {title}
+          </Words>
+          {caption && (
+            <Words kind="caption" tone="onHeader">
+              {caption}
+            </Words>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** With `ownScroll` the children do their own scrolling. `inTabs` leaves the bottom inset to the tabs. */
+export function Page({ footer, ownScroll, inTabs, scrollRef, children, ...bar }) {
+  const palette = usePalette();
+  const { left, right, bottom } = useSafeAreaInsets();
+  const insets = { paddingLeft: left, paddingRight: right, paddingBottom: inTabs ? 0 : bottom };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[fit.rest, { backgroundColor: palette.page }]}>
+      <TopBar {...bar} />
+      <View role="main" style={[fit.rest, insets]}>
+        {ownScroll ? (
+          children
+        ) : (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={columnOf(bar.wide)}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && (
+          <View style={{ borderTopWidth: 1, borderColor: palette.hairline }}>
+            <View style={[columnOf(bar.wide), styles.footer]}>{footer}</View>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', alignSelf: 'center', padding: gap.large, gap: gap.medium },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: gap.tiny,
+    minHeight: size.touch + gap.medium,
+  },
+  back: { marginLeft: -gap.small, paddingRight: gap.tiny },
+  heading: { flex: 1 },
+  footer: { paddingVertical: gap.small, gap: gap.small },
+});

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { gap, size, usePalette } from '../theme';
+import { Glyph } from './Glyph';
+import { Tappable } from './Tappable';
+import { Words } from './Words';
+
+/** The bottom tabs. With large text they wrap onto a second row, so that no label is cut. */
+export function TabStrip({ tabs, current, onChange }) {
+  const palette = usePalette();
+  const ground = {
+    backgroundColor: palette.card,
+    borderColor: palette.hairline,
+    paddingBottom: useSafeAreaInsets().bottom,
+  };
+  return (
+    <View role="navigation" style={[styles.strip, ground]}>
+      <View role="tablist" style={styles.tabs}>
+        {tabs.map(({ name, label, icon }) => {
+          const selected = name === current;
+          const tone = selected ? 'primary' : 'secondary';
+          return (
+            <Tappable
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={selected}
+              onPress={() => onChange(name)}
+              style={[styles.tab, { borderColor: selected ? palette.gold : 'transparent' }]}
+              rowStyle={styles.content}
+            >
+              <Glyph name={icon} tone={tone} />
+              <Words kind="label" tone={tone}>
+                {label}
+              </Words>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { borderTopWidth: 1, alignItems: 'center' },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', width: '100%', maxWidth: size.page },
+  tab: { flexGrow: 1, minWidth: '25%', padding: gap.tiny, borderTopWidth: 3 },
+  content: { flexDirection: 'column', gap: 2 },
+});

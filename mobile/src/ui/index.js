@@ -1,0 +1,21 @@
+// Plain building blocks. They know the theme and nothing about results.
+export { Action } from './Action';
+export { Choice } from './Choice';
+export { Entry } from './Entry';
+export { Figure } from './Figure';
+export { Glyph } from './Glyph';
+export { Labelled } from './Labelled';
+export { Cluster, fit, Pile } from './layout';
+export { ListLine } from './ListLine';
+export { Notice } from './Notice';
+export { columnOf, Page } from './Page';
+export { Pair } from './Pair';
+export { Panel } from './Panel';
+export { Picker } from './Picker';
+export { Prompt } from './Prompt';
+export { TabStrip } from './TabStrip';
+export { Tappable } from './Tappable';
+export { Themed } from './Themed';
+export { Tick } from './Tick';
+export { useTextScale } from './useTextScale';
+export { Words } from './Words';

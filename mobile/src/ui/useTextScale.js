@@ -1,0 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+import { BROWSER_TEXT_SCALE } from '../browserTextScale';
+
+/** How much the student has enlarged text, for layouts whose widths should follow it. */
+export const useTextScale = () => useWindowDimensions().fontScale * BROWSER_TEXT_SCALE;

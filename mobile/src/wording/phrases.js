@@ -1,0 +1,29 @@
+// Counts, lists and times, worded one way everywhere.
+import dayjs from 'dayjs';
+
+const LISTED = 3;
+
+export const NO_FIGURE = '—';
+
+export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** A list is never shortened by just one item, which would take as much room. */
+export function listed(items) {
+  const shown =
+    items.length > LISTED + 1
+      ? [...items.slice(0, LISTED), `${items.length - LISTED} more`]
+      : items;
+  return shown.length > 1 ? `${shown.slice(0, -1).join(', ')} and ${shown.at(-1)}` : shown[0];
+}
+
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** Points read as on a result slip: 12 and 9.75, not 12.00. */
+export const plainPoints = (hundredths) => String(hundredths / 100);
+
+export const moment = (time) => dayjs(time).format('D MMM YYYY, HH:mm');
+
+const ORDINALS = ['First', 'Second', 'Third'];
+
+export const slotCaption = ({ year, index }) =>
+  dotted(`Year ${year}`, `${ORDINALS[index - 1]} semester`);
