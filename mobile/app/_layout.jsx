@@ -3,6 +3,8 @@ import { useAfterSignIn } from '../src/parts/account/useAfterSignIn';
 import { Shell } from '../src/parts/shell/Shell';
 import { usePalette } from '../src/theme';
 
+export { Crashed as ErrorBoundary } from '../src/parts/shell/Crashed';
+
 // Each Page draws its own header, which can grow with large text.
 function Screens() {
   useAfterSignIn();

@@ -1,9 +1,10 @@
 import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useNavigationState } from 'expo-router/react-navigation';
+import { View } from 'react-native';
 import { useIsNewcomer } from '../../src/store/current';
 import { usePalette } from '../../src/theme';
-import { TabStrip } from '../../src/ui';
+import { fit, TabStrip } from '../../src/ui';
 
 const TABS = [
   { name: 'dashboard', label: 'Dashboard', icon: 'bar-chart-2' },
@@ -18,9 +19,8 @@ const drawStrip = ({ state, navigation }) => (
 
 /** In a browser a tab that is merely covered would still take the keyboard's focus. */
 function OnlyWhileChosen({ route, children }) {
-  return useNavigationState((state) => state.routes[state.index].key === route.key)
-    ? children
-    : null;
+  const chosen = useNavigationState((state) => state.routes[state.index].key === route.key);
+  return <View style={[fit.rest, !chosen && { display: 'none' }]}>{children}</View>;
 }
 
 const wrapScreen = ({ route, children }) => (

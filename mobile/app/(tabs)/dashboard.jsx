@@ -1,11 +1,13 @@
 import { StatusChip } from '../../src/parts/account/StatusChip';
 import { Results } from '../../src/parts/dashboard/Results';
+import { useTermWarmUp } from '../../src/parts/dashboard/useTermWarmUp';
 import { NoProfile } from '../../src/parts/profile/NoProfile';
 import { UpdateBanner } from '../../src/parts/updates/UpdateBanner';
 import { useStandingInView } from '../../src/parts/useStandingInView';
 import { Page } from '../../src/ui';
 
 export default function Dashboard() {
+  useTermWarmUp();
   const standing = useStandingInView();
   return (
     <Page inTabs title={standing?.profile.name ?? 'CGPA Calculator'} caption={standing?.scale.name}>

@@ -42,7 +42,7 @@ export default function TermDetail() {
         entries={term.entries}
         scale={standing.scale}
         header={remark ? <Words testID="term-remark">{remark}</Words> : null}
-        footer={<TermActions term={term} />}
+        footer={<TermActions id={id} label={term.label} courseCount={term.entries.length} />}
       />
     </Page>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { corner, gap, usePalette } from '../theme';
 import { Glyph } from './Glyph';
-import { Tappable } from './Tappable';
+import { Rippling } from './Rippling';
 import { Words } from './Words';
 
 const LOOKS = {
@@ -23,19 +23,18 @@ export function Action({ label, onPress, look = 'main', icon, busy, disabled, st
     borderColor: palette[edge] ?? 'transparent',
   };
   return (
-    <Tappable
+    <Rippling
       aria-label={busy || label}
       disabled={Boolean(disabled || busy)}
       onPress={press}
       style={[styles.button, surface, edge && styles.boxed, disabled && styles.disabled, style]}
-      rowStyle={styles.content}
       {...props}
     >
       {icon && <Glyph name={icon} tone={text} />}
       <Words kind="strong" tone={text} style={styles.label}>
         {busy || label}
       </Words>
-    </Tappable>
+    </Rippling>
   );
 }
 
@@ -43,6 +42,5 @@ const styles = StyleSheet.create({
   button: { borderRadius: corner.control, borderWidth: 1, padding: gap.small },
   boxed: { paddingHorizontal: gap.large },
   disabled: { opacity: 0.5 },
-  content: { justifyContent: 'center' },
   label: { textAlign: 'center' },
 });

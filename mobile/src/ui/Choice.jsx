@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { corner, gap, usePalette } from '../theme';
 import { Labelled } from './Labelled';
 import { Cluster } from './layout';
-import { Tappable } from './Tappable';
+import { Rippling } from './Rippling';
 import { Words } from './Words';
 
 /**
@@ -21,18 +21,17 @@ export function Choice({ label, name = label, options, value, onChange, across, 
             ? { backgroundColor: palette.primary, borderColor: palette.primary }
             : { backgroundColor: palette.card, borderColor: palette.inputBorder };
           return (
-            <Tappable
+            <Rippling
               key={position}
               aria-pressed={selected}
               accessibilityState={{ selected }}
               onPress={() => onChange(option.value)}
               style={[styles.chip, surface, column]}
-              rowStyle={styles.content}
             >
               <Words kind="choice" tone={selected ? 'onPrimary' : 'text'}>
                 {option.label}
               </Words>
-            </Tappable>
+            </Rippling>
           );
         })}
       </Cluster>
@@ -47,5 +46,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: gap.medium,
     paddingVertical: gap.tiny,
   },
-  content: { justifyContent: 'center' },
 });

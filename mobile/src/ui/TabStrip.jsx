@@ -27,7 +27,6 @@ export function TabStrip({ tabs, current, onChange }) {
               aria-selected={selected}
               onPress={() => onChange(name)}
               style={[styles.tab, { borderColor: selected ? palette.gold : 'transparent' }]}
-              rowStyle={styles.content}
             >
               <Glyph name={icon} tone={tone} />
               <Words kind="label" tone={tone}>
@@ -44,6 +43,13 @@ export function TabStrip({ tabs, current, onChange }) {
 const styles = StyleSheet.create({
   strip: { borderTopWidth: 1, alignItems: 'center' },
   tabs: { flexDirection: 'row', flexWrap: 'wrap', width: '100%', maxWidth: size.page },
-  tab: { flexGrow: 1, minWidth: '25%', padding: gap.tiny, borderTopWidth: 3 },
-  content: { flexDirection: 'column', gap: 2 },
+  tab: {
+    flexGrow: 1,
+    minWidth: '25%',
+    padding: gap.tiny,
+    borderTopWidth: 3,
+    flexDirection: 'column',
+    justifyContent: 'center',
+    gap: 2,
+  },
 });

@@ -1,16 +1,14 @@
-import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { Pressable, StyleSheet } from 'react-native';
 import { gap, size } from '../theme';
 
-/**
- * The base of every control: Paper's press feedback on a thumb-sized target. Paper's own Button
- * and Chip cut their label to one line, which clips large text.
- */
-export function Tappable({ style, rowStyle, children, ...props }) {
+/** A thumb-sized row that shows when it is pressed. Lighter than a button, for lists. */
+export function Tappable({ style, ...props }) {
   return (
-    <TouchableRipple role="button" borderless style={[styles.target, style]} {...props}>
-      <View style={[styles.row, rowStyle]}>{children}</View>
-    </TouchableRipple>
+    <Pressable
+      role="button"
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...props}
+    />
   );
 }
 
@@ -19,7 +17,9 @@ const styles = StyleSheet.create({
     minHeight: size.touch,
     minWidth: size.touch,
     maxWidth: '100%',
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.small,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: gap.small },
+  pressed: { opacity: 0.6 },
 });

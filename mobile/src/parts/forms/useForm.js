@@ -48,8 +48,10 @@ export function useForm(makeInitial, read, { live = [] } = {}) {
 
     /** Calls `save` with the values if they are valid. Whatever is refused stays typed. */
     submit(save) {
-      setTried(true);
-      if (!result.values) return showTop();
+      if (!result.values) {
+        setTried(true);
+        return showTop();
+      }
       try {
         save(result.values);
       } catch (error) {

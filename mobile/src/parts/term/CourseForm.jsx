@@ -32,27 +32,26 @@ export function CourseForm({ course, term, scale }) {
 
   const backToTerm = () => goBackOr(`/term/${term.id}`);
 
-  const saveThen = (next) => () =>
+  function saveThen(next) {
+    if (blankAfterSave) return next();
     form.submit((values) => {
       saveCourse({ ...values, id: form.typed.id, termId: term.id });
       next(values);
     });
+  }
 
-  const save = blankAfterSave ? backToTerm : saveThen(() => guard.leave(backToTerm));
+  const save = () => saveThen(() => guard.leave(backToTerm));
 
-  const focusCode = () => codeRef.current.focus();
-
-  const saveAndAddAnother = blankAfterSave
-    ? focusCode
-    : saveThen(({ code }) => {
-        setLastSaved(code);
-        form.restart();
-        focusCode();
-      });
+  const saveAndAddAnother = () =>
+    saveThen((saved) => {
+      if (saved) setLastSaved(saved.code);
+      form.restart();
+      codeRef.current.focus();
+    });
 
   function remove() {
     guard.leave(backToTerm);
-    deleteCourse(course.id);
+    deleteCourse(form.typed.id);
   }
 
   const footer = (

@@ -1,8 +1,15 @@
+import { useCallback, useDeferredValue } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { gap, size } from '../../theme';
 import { columnOf, fit, Panel, Words } from '../../ui';
 import { CourseRow } from './CourseRow';
+
+// A screenful and little beyond it, so that a long term costs no more than a short one.
+const WINDOW = { initialNumToRender: 10, maxToRenderPerBatch: 4, windowSize: 3 };
+
+// On a slow phone these are painted at once, and the rest of the screenful follows.
+const FIRST_ROWS = 3;
 
 const EMPTY = (
   <Panel>
@@ -10,12 +17,23 @@ const EMPTY = (
   </Panel>
 );
 
+const idOf = (course) => course.id;
+
+/** The items are the stored courses, which keep their identity, so one edit redraws one row. */
 export function CourseList({ entries, scale, header, footer }) {
   const columns = useWindowDimensions().width >= size.twoColumnsFrom ? 2 : 1;
-  const drawRow = ({ item: { course, band, duplicate } }) => (
-    <View style={columns > 1 && styles.half}>
-      <CourseRow course={course} band={band} duplicate={duplicate} scale={scale} />
-    </View>
+  const painted = useDeferredValue(true, false);
+  const duplicateIds = entries
+    .flatMap(({ course, duplicate }) => (duplicate ? course.id : []))
+    .join();
+  const drawRow = useCallback(
+    ({ item: course }) => {
+      const row = (
+        <CourseRow course={course} duplicate={duplicateIds.includes(course.id)} scale={scale} />
+      );
+      return columns > 1 ? <View style={styles.half}>{row}</View> : row;
+    },
+    [columns, duplicateIds, scale],
   );
   return (
     <GestureHandlerRootView style={fit.rest}>
@@ -23,11 +41,13 @@ export function CourseList({ entries, scale, header, footer }) {
         // A FlatList cannot change its number of columns.
         key={columns}
         numColumns={columns}
-        data={entries}
-        keyExtractor={({ course }) => course.id}
+        strictMode
+        {...WINDOW}
+        data={entries.slice(0, painted ? undefined : FIRST_ROWS).map(({ course }) => course)}
+        keyExtractor={idOf}
         renderItem={drawRow}
         ListHeaderComponent={header}
-        ListFooterComponent={footer}
+        ListFooterComponent={painted ? footer : null}
         ListEmptyComponent={EMPTY}
         columnWrapperStyle={columns > 1 ? styles.pair : undefined}
         contentContainerStyle={[columnOf(true), styles.list]}

@@ -1,5 +1,5 @@
-import { bandsHighestFirst, isFailing } from '@cgpa/core';
-import { memo, useCallback, useRef } from 'react';
+import { bandForCourse, bandsHighestFirst, isFailing } from '@cgpa/core';
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { deleteCourse, regradeCourse } from '../../flows/results';
 import { gap } from '../../theme';
@@ -23,23 +23,19 @@ function gradeTone(band) {
   return isFailing(band) ? 'bad' : undefined;
 }
 
-/** Takes only values that keep their identity, so that one edit redraws one row. */
-export const CourseRow = memo(function CourseRow({ course, band, duplicate, scale }) {
+export const CourseRow = memo(function CourseRow({ course, duplicate, scale }) {
   const { id, code } = course;
-  const dragged = useRef(false);
-  const noteDrag = useCallback(() => {
-    dragged.current = true;
-  }, []);
+  const band = bandForCourse(scale, course);
   const remove = useCallback(() => deleteCourse(id), [id]);
   const flexBasis = LEAST_DETAILS_WIDTH * useTextScale();
   return (
-    <SwipeAway onAway={remove} onDrag={noteDrag}>
+    <SwipeAway onAway={remove} testID={`swipe ${code}`}>
       <Panel flush testID="course-row" style={styles.row}>
         <Tappable
           accessibilityActions={ACCESSIBLE_ACTIONS}
           onAccessibilityAction={remove}
-          onPointerDown={() => (dragged.current = false)}
-          onPress={() => !dragged.current && openCourse(id)}
+
+          onPress={() => openCourse(id)}
           style={[styles.details, { flexBasis }]}
         >
           <View style={fit.rest}>

@@ -1,4 +1,5 @@
 import { readTermForm } from '@cgpa/core';
+import { memo } from 'react';
 import { deleteRecord, renameTerm } from '../../flows/results';
 import { Action, Cluster, Entry, Notice, Prompt } from '../../ui';
 import { counted } from '../../wording/phrases';
@@ -32,14 +33,14 @@ function RenameTerm({ term, onClose }) {
   );
 }
 
-export function TermActions({ term }) {
+export const TermActions = memo(function TermActions({ courseCount, ...term }) {
   function remove() {
     deleteRecord({ type: 'term', id: term.id });
     goBack();
   }
   const message =
-    term.entries.length > 0
-      ? `This also deletes its ${counted(term.entries.length, 'course')}, and cannot be undone.`
+    courseCount > 0
+      ? `This also deletes its ${counted(courseCount, 'course')}, and cannot be undone.`
       : 'It has no courses.';
   return (
     <Cluster justify="space-between">
@@ -59,4 +60,4 @@ export function TermActions({ term }) {
       </Opener>
     </Cluster>
   );
-}
+});

@@ -1,0 +1,18 @@
+// Every test runs under both phone presets, compiled as the app is.
+const projectFor = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/test/*.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!react-native|@react-native|expo|@expo|standard-navigation|uuid)',
+  ],
+});
+
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 120_000 };

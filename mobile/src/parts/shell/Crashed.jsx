@@ -1,0 +1,14 @@
+import { Action, Notice, Page } from '../../ui';
+
+/** In place of a blank page, if a screen ever fails to draw. */
+export function Crashed({ retry }) {
+  return (
+    <Page title="Something went wrong">
+      <Notice
+        tone="bad"
+        message="This screen could not be shown. Your saved results are not affected."
+      />
+      <Action label="Try again" onPress={retry} />
+    </Page>
+  );
+}

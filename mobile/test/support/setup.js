@@ -1,0 +1,55 @@
+// Stands in for the native modules. Their stock mocks return undefined for everything.
+import 'react-native-gesture-handler/jestSetup';
+import axios from 'axios';
+import { AppState, View } from 'react-native';
+import * as mockPhone from './device';
+
+const { device, listenWith, resetDevice } = mockPhone;
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('../../src/services/addresses', () => ({
+  ...jest.requireActual('../../src/services/addresses'),
+  BACKEND_URL: 'https://backend.test',
+}));
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: {
+    get expoConfig() {
+      return { version: mockPhone.device.version };
+    },
+  },
+}));
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+  digestStringAsync: async (_, text) => mockPhone.sha256(text),
+}));
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key) => mockPhone.device.keychain.get(key) ?? null,
+  setItemAsync: async (key, value) => void mockPhone.device.keychain.set(key, value),
+}));
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => mockPhone.networkState(),
+  addNetworkStateListener: (listener) =>
+    mockPhone.listenWith(mockPhone.device.networkListeners, listener),
+}));
+jest.mock('expo-web-browser', () => ({
+  openBrowserAsync: async (url) => void mockPhone.device.openedPages.push(url),
+  openAuthSessionAsync: async (url) => mockPhone.device.inBrowser(url),
+}));
+
+// The app's own client runs, over the stand-in backend.
+axios.defaults.adapter = (request) =>
+  device.online ? device.backend.adapter(request) : Promise.reject(new Error('Network Error'));
+
+AppState.addEventListener = (event, listener) => listenWith(device.appStateListeners, listener);
+
+// A dropdown opens only once it has been measured.
+View.prototype.measureInWindow = (report) => report(20, 100, 300, 48);
+
+resetDevice();
+beforeEach(resetDevice);
