@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import Sqlite from 'better-sqlite3';
 import pg from 'pg';
+import { isPostgresAddress } from '../../src/settings.js';
 
 const POSTGRES = process.env.CGPA_TEST_POSTGRES;
 
@@ -18,8 +20,13 @@ export async function emptyDatabase(kind) {
   if (kind === 'SQLite') return scratchPath('cgpa.sqlite');
   const address = new URL(POSTGRES);
   address.pathname = `cgpa_${randomUUID().replaceAll('-', '')}`;
-  const client = new pg.Client(POSTGRES);
-  await client.connect();
-  await client.query(`create database ${address.pathname.slice(1)}`).finally(() => client.end());
+  await runScript(POSTGRES, `create database ${address.pathname.slice(1)}`);
   return address.href;
+}
+
+export async function runScript(location, sql) {
+  if (!isPostgresAddress(location)) return void new Sqlite(location).exec(sql).close();
+  const client = new pg.Client(location);
+  await client.connect();
+  await client.query(sql).finally(() => client.end());
 }
