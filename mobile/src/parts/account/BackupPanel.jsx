@@ -13,7 +13,7 @@ export function BackupPanel({ account }) {
   return (
     <Panel keyCard title={account.displayName}>
       <Pair name="Last backup" value={account.lastSyncAt ? moment(account.lastSyncAt) : 'Never'} />
-      <Pair name="Changes waiting" value={pendingCount} />
+      <Pair name="Changes waiting" value={pendingCount} testID="pending-count" />
       {waiting && !lastError && (
         <Notice tone="caution" message="Offline — changes will upload when connected" />
       )}

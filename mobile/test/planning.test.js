@@ -1,0 +1,121 @@
+import { polytechnic, studentWith, totalling } from '../../core/test/support/records';
+import { PALETTES } from '../src/theme';
+import { fill, id, launch, pick, press, screen, tab, tap, within } from './support/app';
+
+const band = (position) => within(screen.getAllByTestId('band-row')[position]);
+
+async function predictFrom(student, target, credits) {
+  await launch({ student });
+  await tap('Predict');
+  await fill('Target CGPA', target);
+  await fill('Remaining credits', credits);
+}
+
+const answer = () =>
+  [id('required-average'), id('verdict')].map((element) => element.props.children);
+
+async function copyUniversity() {
+  await launch({ student: studentWith({ Y1S1: [['CSC 101', 3, 72]] }) });
+  await tab('Settings');
+  await tap('Grading scales', 'University', 'Copy scale');
+}
+
+test('acceptance 6: 3.00 over 60 credits can reach 3.50 but not 4.60', async () => {
+  await predictFrom(studentWith({ Y1S1: totalling(180, 60) }), '3.50', 60);
+  expect(answer()).toEqual(['4.00', 'Achievable']);
+  expect(screen.getByText('You get there with a B average.')).toBeOnTheScreen();
+  await fill('Target CGPA', '4.60');
+  expect(answer()).toEqual(['6.20', 'Not achievable']);
+  expect(screen.getByText('Top grades would give 4.00.')).toBeOnTheScreen();
+  await launch();
+  expect(screen.getByText(/^Your target of 4\.60/)).toBeOnTheScreen();
+});
+
+const straightBs = [1, 2, 3, 4, 5].map((number) => [`COM 11${number}`, 12, 'B']);
+
+test.each([
+  [
+    [{ Y1S1: totalling(144, 60) }],
+    '4.5',
+    250,
+    'just over 5.00',
+    'Not achievable',
+    /4\.50 once rounded/,
+  ],
+  [[{ Y1S1: totalling(4, 71) }], '1,10', 19, '5.00', 'Achievable', /an A average/],
+  [
+    [{ Y1S1: straightBs }, { scale: polytechnic }],
+    '2.5',
+    60,
+    '2.00',
+    'Already secured',
+    /provided you pass every remaining course/,
+  ],
+  [
+    [{ Y1S1: totalling(300, 60) }],
+    '2',
+    10,
+    '0.00',
+    'Already secured',
+    /whatever your remaining results/,
+  ],
+  [[{}], '4.2', 100, '4.20', 'Achievable', /a little above a B average/],
+])('the words of prediction %#', async (record, target, credits, average, verdict, explanation) => {
+  await predictFrom(studentWith(...record), target, credits);
+  expect(answer()).toEqual([average, verdict]);
+  expect(screen.getByText(explanation)).toBeOnTheScreen();
+});
+
+test('bad prediction input is named, and terms times credits work too', async () => {
+  await predictFrom(studentWith({ Y1S1: totalling(180, 60) }), '5.5', 0);
+  expect(screen.getByText(/The target must be between 0\.00 and 5\.00/)).toBeOnTheScreen();
+  expect(screen.getByText(/Remaining credits must be/)).toBeOnTheScreen();
+  expect(screen.queryByTestId('verdict')).toBeNull();
+  await tap('Second Class Upper', 'By terms');
+  await fill('Remaining terms', 3);
+  await fill('Average credits', 20);
+  expect(answer()).toEqual(['4.00', 'Achievable']);
+});
+
+test('acceptance 10: a gap at 40–44 is refused and named, with any other faults', async () => {
+  await copyUniversity();
+  await press(band(4).getByRole('button', { name: 'Remove band' }));
+  await fill('Min score', 59, band(1));
+  await tap('Save scale');
+  expect(screen.getByText('No grade covers 40–44.')).toBeOnTheScreen();
+  expect(screen.getByText('B and C overlap at 59.')).toBeOnTheScreen();
+  expect(band(1).getByLabelText('Min score')).toHaveDisplayValue('59');
+});
+
+test('a stricter copy turns 72 into B, an edit of it is confirmed, and changing back gives A', async () => {
+  await copyUniversity();
+  await fill('Min score', 75, band(0));
+  await fill('Max score', 74, band(1));
+  await tap('Save scale', 'Use this scale', 'Change scale', 'Delete scale', 'Delete');
+  expect(screen.getByText(/My results uses this scale/)).toBeOnTheScreen();
+  await tap('Cancel', 'Edit scale');
+  await fill('Points', '4,5', band(1));
+  await tap('Save scale');
+  expect(['4.00', '4.50'].map((figure) => screen.queryAllByText(figure).length)).toEqual([1, 1]);
+  await tap('Change scale', 'Back', 'Back', 'Edit profile');
+  await pick(id('scale-picker'), 'University');
+  await tap('Save profile', 'Change scale');
+  expect(id('cgpa')).toHaveTextContent('5.00');
+});
+
+test('a built-in scale shows its note and source, and cannot be edited', async () => {
+  await launch({ student: studentWith({}), path: '/scales' });
+  await tap(/^McPherson/);
+  expect(screen.getByText(/Second Class Lower needs 2\.50/)).toBeOnTheScreen();
+  expect(screen.getAllByRole('link', { name: 'mcu.edu.ng' })).toHaveLength(2);
+  expect(screen.queryByRole('button', { name: 'Edit scale' })).toBeNull();
+});
+
+test('the theme is saved', async () => {
+  await launch({ student: studentWith({}) });
+  expect(id('cgpa')).toHaveStyle({ color: PALETTES.light.primary });
+  await tab('Settings');
+  await tap('Dark');
+  await launch();
+  expect(id('cgpa')).toHaveStyle({ color: PALETTES.dark.primary });
+});
