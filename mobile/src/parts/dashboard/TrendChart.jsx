@@ -21,7 +21,7 @@ const gpaDot = (palette) => ({ r: 3.5, fill: palette.gold, stroke: palette.goldT
 
 function Key({ label, children }) {
   return (
-    <Cluster style={{ gap: gap.tiny }}>
+    <Cluster style={{ gap: gap.tiny, flexWrap: 'nowrap', maxWidth: '100%' }}>
       <Svg width={16} height={10}>
         {children}
       </Svg>

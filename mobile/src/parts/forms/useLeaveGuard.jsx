@@ -1,7 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Action, Prompt, Words } from '../../ui';
+import { goBack } from '../navigation';
+import { holdBrowserBack } from './browserBack';
 
 /** Asks before typed text is lost. Draw `question`, and leave after a save through `leave`, which works once. */
 export function useLeaveGuard(dirty) {
@@ -12,6 +14,8 @@ export function useLeaveGuard(dirty) {
   usePreventRemove(dirty, ({ data }) =>
     leaving.current ? navigation.dispatch(data.action) : setHeldBack(data.action),
   );
+
+  useEffect(() => (dirty ? holdBrowserBack(goBack) : undefined), [dirty]);
 
   function leave(navigate) {
     if (leaving.current) return;

@@ -1,0 +1,2 @@
+// A phone's back button goes through the router, which can hold it. See the web twin.
+export const holdBrowserBack = () => () => {};
