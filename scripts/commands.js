@@ -50,3 +50,7 @@ export function fingerprintOf(places) {
 
 export const isStamped = (file, fingerprint) =>
   existsSync(file) && readFileSync(file, 'utf8') === fingerprint;
+
+/** The app's API client is an ES module in a package that must stay CommonJS for Metro. */
+export const runNode = (args) =>
+  run(process.execPath, ['--disable-warning=MODULE_TYPELESS_PACKAGE_JSON', ...args]);

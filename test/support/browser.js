@@ -1,28 +1,15 @@
 // Chromium as a phone, and a student's hands on the app in it.
 import assert from 'node:assert/strict';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { chromium } from 'playwright-core';
+import { eventually, PATIENCE_MS } from '../../core/test/support/eventually.js';
 import { RECORDS_KEY, storedTextFor } from '../../mobile/test/support/storedState.js';
 import { findChromium } from '../../scripts/chromium.js';
-
-const PATIENCE_MS = 15_000;
 
 export const launchChromium = (args = []) =>
   chromium.launch({
     executablePath: findChromium(),
     args: ['--disable-gpu', '--disable-quic', ...args],
   });
-
-/** Runs an assertion until it holds. */
-export async function eventually(assertion) {
-  for (const deadline = Date.now() + PATIENCE_MS; ; await sleep(30)) {
-    try {
-      return await assertion();
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-    }
-  }
-}
 
 export function handsOn(page) {
   const visible = (locator) => locator.filter({ visible: true });
@@ -55,6 +42,12 @@ export function handsOn(page) {
         page.getByRole('option').filter({ has: page.getByText(option, { exact: true }) }),
       );
     },
+    regrade: (code, entry) =>
+      hands.pick(hands.row('course-row', code).getByTestId('grade-picker'), entry),
+    hasFocus: (control) =>
+      eventually(async () =>
+        assert.ok(await control.evaluate((node) => node === document.activeElement)),
+      ),
     sees: (text) => visible(page.getByText(text)).first().waitFor(),
     lacks: (text) =>
       eventually(async () => assert.equal(await visible(page.getByText(text)).count(), 0)),

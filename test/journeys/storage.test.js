@@ -1,0 +1,118 @@
+import assert from 'node:assert/strict';
+import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { scratchPath } from '../../cloud/test/support/databases.js';
+import { eventually } from '../../core/test/support/eventually.js';
+import { studentWith } from '../../core/test/support/records.js';
+import { coursesIn, RECORDS_KEY } from '../../mobile/test/support/storedState.js';
+import { inRoot } from '../../scripts/commands.js';
+import { writeServiceWorker } from '../../scripts/webBuild.js';
+import { handsOn } from '../support/browser.js';
+import { journeysIn } from '../support/journeys.js';
+
+const journey = journeysIn();
+
+const student = () => studentWith({ Y1S1: [['CSC 101', 3, 'A']] });
+
+async function addFromDashboard(phone, code) {
+  await phone.id('term-row').click();
+  await phone.tap('Add course');
+  await phone.addCourse([code, 1, 'B']);
+}
+
+async function secondTab(phone, prepare) {
+  const page = await phone.context.newPage();
+  if (prepare) await page.addInitScript(prepare);
+  await page.goto(phone.page.url());
+  return handsOn(page);
+}
+
+journey("two open tabs see each other's courses", async ({ open }) => {
+  const first = await open({ student: student() });
+  const second = await secondTab(first);
+  await addFromDashboard(first, 'MTH 101');
+  await addFromDashboard(second, 'PHY 101');
+  for (const tab of [first, second]) await tab.counts('course-row', 3);
+});
+
+journey("a tab that slept through the other's write does not overwrite it", async ({ open }) => {
+  const first = await open({ student: student() });
+  const asleep = await secondTab(first, () =>
+    addEventListener('storage', (event) => event.stopImmediatePropagation(), true),
+  );
+  await asleep.shows('cgpa', '5.00');
+  await addFromDashboard(first, 'MTH 101');
+  await eventually(async () => assert.match(await asleep.stored(), /MTH 101/));
+  await addFromDashboard(asleep, 'PHY 101');
+  await first.counts('course-row', 3);
+  assert.equal(coursesIn(await first.stored()).length, 3);
+});
+
+journey(
+  'a full browser store is shown, and damaged text leads to the last good copy',
+  async ({ open }) => {
+    const phone = await open({ student: student() });
+    await phone.page.evaluate(() => {
+      for (let size = 1 << 22; size > 0; size >>= 1) {
+        try {
+          localStorage.setItem('filler', (localStorage.getItem('filler') ?? '') + 'x'.repeat(size));
+        } catch {
+          // Too large: try half.
+        }
+      }
+    });
+    await addFromDashboard(phone, 'MTH 101');
+    await phone.sees('could not be saved on this device');
+    await phone.page.evaluate(() => localStorage.removeItem('filler'));
+    await phone.tap('Try again');
+    await phone.lacks('could not be saved');
+
+    await phone.page.evaluate((key) => localStorage.setItem(key, '{"version":1,'), RECORDS_KEY);
+    await phone.page.reload();
+    await phone.tap('Use the last good copy');
+    await phone.shows('term-gpa', '4.75');
+  },
+);
+
+const webRoot = scratchPath('web');
+cpSync(inRoot('mobile/dist'), webRoot, { recursive: true });
+
+journey(
+  'the web build installs, opens with no server, caches no reply and picks up a new build',
+  async ({ open, backend }) => {
+    const phone = await open({ student: student(), serviceWorkers: 'allow' });
+    const { page, context } = phone;
+    await eventually(async () =>
+      assert.ok(await page.evaluate(() => Boolean(navigator.serviceWorker.controller))),
+    );
+    const { errors, data } = await (await context.newCDPSession(page)).send('Page.getAppManifest');
+    assert.deepEqual([errors, JSON.parse(data).display], [[], 'standalone']);
+
+    const reachesBackend = () =>
+      page.evaluate(() =>
+        fetch('/app/version').then(
+          () => true,
+          () => false,
+        ),
+      );
+    assert.equal(await reachesBackend(), true);
+    await backend.stop();
+    await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+    await addFromDashboard(phone, 'MTH 101');
+    await page.reload();
+    await phone.shows('term-gpa', '4.75');
+    assert.equal(await page.evaluate(() => document.fonts.check('16px Inter_400Regular')), true);
+    assert.equal(await reachesBackend(), false);
+
+    const index = `${webRoot}/index.html`;
+    writeFileSync(
+      index,
+      readFileSync(index, 'utf8').replace('<head>', '<head><meta name="build" content="next">'),
+    );
+    await writeServiceWorker(webRoot);
+    await backend.restart();
+    await page.reload();
+    await page.locator('meta[name="build"]').waitFor({ state: 'attached' });
+    await phone.shows('term-gpa', '4.75');
+  },
+  { webRoot },
+);

@@ -1,0 +1,97 @@
+// Visits every screen, dialog and dropdown, and calls `inspect` with the name of each.
+import { studentWith, totalling } from '../../core/test/support/records.js';
+import { RECORDS_KEY } from '../../mobile/test/support/storedState.js';
+import { inRoot } from '../../scripts/commands.js';
+
+export const TOUR_BACKEND = { env: { CGPA_RELEASES: inRoot('cloud/releases.example.json') } };
+
+const student = () =>
+  studentWith(
+    {
+      Y1S1: [['CHM 117', 1, 'F'], ['EBSUCSC101AB', 3, 'AB'], ...totalling(67, 17)],
+      Y1S2: totalling(73, 18),
+    },
+    { name: 'Electrical and Electronics Engineering' },
+  );
+
+async function tourResults(phone, visit) {
+  await visit('Dashboard');
+  await visit('the full remark', 'More');
+  await visit('Add term', 'Add term');
+  await visit('an empty term', 'Add');
+  await visit('a refused course', 'Add course', 'Save');
+  await visit('the question on leaving', '3 credits', 'Back');
+  await phone.tap('Discard', 'Back');
+  await phone.id('term-row').first().click();
+  await visit('a term');
+  await phone.id('grade-picker').first().click();
+  await visit('the grade dropdown');
+  await phone.page.keyboard.press('Escape');
+  await phone.page.getByRole('button', { name: /^EBSUCSC101AB/ }).click();
+  await visit('editing a course');
+  await visit('Undo', 'Delete course');
+  await visit('Rename term', 'Rename term');
+  await visit('Delete term', 'Cancel', 'Delete term');
+  await visit('Prediction', 'Cancel', 'Back', 'Predict', 'First Class');
+  await phone.tap('Back');
+}
+
+async function tourSettings(phone, visit) {
+  await phone.tab('Settings');
+  await visit('Settings');
+  await phone.tap('Edit profile');
+  await phone.pick(phone.id('institution-picker'), 'Polytechnic');
+  await visit('a polytechnic profile', 'A1');
+  await phone.id('scale-picker').click();
+  await visit('the scale dropdown');
+  await phone.page.keyboard.press('Escape');
+  await visit('a change of scale', 'Save profile');
+  await visit('Grading scales', 'Cancel', 'Back', 'Discard', 'Grading scales');
+  await visit('a scale', 'McPherson University Out of 5.00');
+  await visit('a refused scale', 'Copy scale', 'Add band', 'Save scale');
+  await phone.tap('Back', 'Discard', 'Back', 'Back');
+}
+
+async function tourAccounts(phone, visit) {
+  await phone.tab('Backup');
+  await visit('Backup, signed out');
+  await visit('Welcome', 'Sign in');
+  await phone.signIn('Continue with Google', 'A student with a rather long name');
+  await phone.sees('Profile setup');
+  await visit('Profile setup');
+  await phone.tap('Attach to account', 'Attach');
+  await phone.tab('Accounts');
+  await visit('Accounts');
+  await phone.tab('Backup');
+  await visit('Backup');
+  await visit('merge or replace', 'Restore from cloud');
+  await phone.tap('Cancel');
+  await phone.tab('Settings');
+  await visit('Delete account', 'Delete account');
+}
+
+export async function tour(open, phoneOptions, inspect) {
+  const phone = await open({ student: student(), ...phoneOptions });
+  async function visit(name, ...taps) {
+    await phone.tap(...taps);
+    await phone.page.mouse.move(0, 0);
+    // Lets a ripple fade and a deferred list arrive.
+    await phone.page.waitForTimeout(400);
+    await inspect(name, phone);
+  }
+  for (const part of [tourResults, tourSettings, tourAccounts]) await part(phone, visit);
+
+  for (const [name, path] of [
+    ['the restore offer', '/restore'],
+    ['not found', '/term/missing'],
+    ['a stray sign-in return', '/auth-return'],
+  ]) {
+    await phone.page.goto(new URL(path, phone.page.url()).href);
+    await phone.page.getByRole('heading').first().waitFor();
+    await visit(name);
+  }
+  await phone.page.evaluate((key) => localStorage.setItem(key, 'damaged'), RECORDS_KEY);
+  await phone.page.reload();
+  await phone.sees('Last good copy');
+  await visit('recovery');
+}
