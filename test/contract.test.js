@@ -1,8 +1,13 @@
 // One suite for the stand-in and the real server, through the app's own client.
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
-import { keyOf, toIso } from '@cgpa/core';
-import { customScale, START, studentWith } from '../core/test/support/records.js';
+import { keyOf, saveScale, toIso, uploadPending } from '@cgpa/core';
+import {
+  customScale,
+  START,
+  studentWith,
+  studentWithCourses,
+} from '../core/test/support/records.js';
 import { BACKENDS, connect, VERIFIER } from './support/backends.js';
 
 const UNAUTHORIZED = { kind: 'unauthorized' };
@@ -62,6 +67,17 @@ for (const kind of BACKENDS) {
       const { accepted } = await student.push([course, newest, { ...newest, deleted: true }]);
       assert.deepEqual(accepted[0], { type: 'course', id: course.id, updatedAt: course.updatedAt });
       assert.deepEqual(await student.pull(), [newest]);
+    });
+
+    test('a backup that is too large for one push goes up in several', async () => {
+      const student = await signIn('collector');
+      let { shelf } = studentWithCourses(2100, { accountId: student.account.id });
+      for (let count = 0; count < 30; count += 1) shelf = saveScale(shelf, customScale(), START);
+      const { settle } = await uploadPending(shelf, student);
+      assert.deepEqual(
+        [settle(shelf, START).pending, byKey(await student.pull())],
+        [{}, shelf.records],
+      );
     });
 
     test('a bad record is rejected with its reason, and blocks no other', async () => {

@@ -91,7 +91,9 @@ onEachDatabase((check) => {
         assert.equal(await statusOf(raw), 400, raw);
       }
       assert.equal(await statusOf('{"providerToken":7}', '/auth/google'), 400);
-      assert.equal(await statusOf(JSON.stringify({ records: Array(2001).fill({}) })), 413);
+      for (const records of [Array(2001).fill({}), Array(26).fill({ type: 'scale' })]) {
+        assert.equal(await statusOf(JSON.stringify({ records })), 413);
+      }
       assert.equal(
         await statusOf(JSON.stringify({ records: ['x'.repeat(10 * LIMITS.pushBytes)] })),
         413,

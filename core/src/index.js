@@ -7,14 +7,14 @@ export {
 } from './backup/merging.js';
 export { supersedes } from './backup/precedence.js';
 export { receivePush } from './backup/receiving.js';
-export { MOST_RECORDS_PER_PUSH, uploadPending } from './backup/upload.js';
+export { fitsOnePush, MOST_PER_PUSH, uploadPending } from './backup/upload.js';
 export { formatFigure, formatHundredths, toHundredths } from './grades/hundredths.js';
 export { outlookOf, predict } from './grades/prediction.js';
 export { remarkOf, termFactsOf } from './grades/remarks.js';
 export { standingOf } from './grades/standing.js';
 export { summarize } from './grades/summarize.js';
 export { check, objectOf } from './input/checking.js';
-export { fields, oneOf, optional } from './input/fields.js';
+export { fields, optional } from './input/fields.js';
 export {
   readCourseForm,
   readPredictionForm,

@@ -3,7 +3,13 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { remarkOf, termFactsOf } from '../src/index.js';
 import { anyStudent, SEEDED } from './support/arbitraries.js';
-import { REMARK_EXAMPLES, standingFor, studentWith, totalling } from './support/records.js';
+import {
+  REMARK_EXAMPLES,
+  scaleNamed,
+  standingFor,
+  studentWith,
+  totalling,
+} from './support/records.js';
 
 const remarkFor = (...record) => remarkOf(standingFor(studentWith(...record)));
 const kindsFor = (...record) => remarkFor(...record).facts.map(({ kind }) => kind);
@@ -64,6 +70,14 @@ test("a term's facts are its fails, whether it is the best, and how it moved the
       [{ kind: 'bestTerm' }, { kind: 'moved', direction: 1, by: '0.17', from: '3.72', to: '3.89' }],
     ],
   );
+});
+
+test('only a student who is below a pass is treated as failing', () => {
+  const scale = scaleNamed('McPherson University');
+  const belowAPass = (...rows) => remarkFor({ Y1S1: rows }, { scale }).belowAPass;
+  assert.equal(belowAPass(['X1', 9, 'D'], ['X2', 1, 'F']), false);
+  assert.equal(belowAPass(['X1', 7, 'D'], ['X2', 3, 'F']), true);
+  assert.equal(belowAPass(['X1', 9, 'AB'], ['X2', 1, 'F']), false);
 });
 
 const hundredths = (figure) => Math.round(Number(figure) * 100);

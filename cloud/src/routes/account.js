@@ -1,5 +1,5 @@
 // What a signed-in student does with their own data: back it up, restore it or delete it.
-import { MOST_RECORDS_PER_PUSH, receivePush } from '@cgpa/core';
+import { fitsOnePush, MOST_PER_PUSH, receivePush } from '@cgpa/core';
 import { HttpFault } from '../faults.js';
 import { LIMITS } from '../limits.js';
 import { having } from './schemas.js';
@@ -10,8 +10,11 @@ export async function accountRoutes(api, { store }) {
     schema: { body: having({ records: { type: 'array' } }) },
   };
   api.post('/sync/push', push, async ({ accountId, body }) => {
-    if (body.records.length > MOST_RECORDS_PER_PUSH) {
-      throw new HttpFault(413, `A push holds at most ${MOST_RECORDS_PER_PUSH} records.`);
+    if (!fitsOnePush(body.records)) {
+      throw new HttpFault(
+        413,
+        `A push holds at most ${MOST_PER_PUSH.records} records, of which ${MOST_PER_PUSH.scales} may be scales.`,
+      );
     }
     const { reply, candidates } = receivePush(accountId, body.records);
     await store.records.keepNewest(accountId, candidates);

@@ -1,4 +1,4 @@
-// Tokens are random and stored only as hashes, so a copy of the database signs nobody in.
+// The server's own tokens are random and stored only as hashes, so a copied database reveals none.
 import { createHash, randomBytes } from 'node:crypto';
 
 export const newSecret = () => randomBytes(32).toString('base64url');

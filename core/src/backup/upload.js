@@ -3,7 +3,18 @@ import { keyOf, parentOf } from '../records/recordRules.js';
 import { pendingRecords } from '../records/shelf.js';
 import { confirmBackedUp, mergeFromCloud } from './merging.js';
 
-export const MOST_RECORDS_PER_PUSH = 2000;
+// Scales have a limit of their own, since one takes as long to check as hundreds of courses.
+export const MOST_PER_PUSH = { records: 2000, scales: 25 };
+
+export const fitsOnePush = (records) =>
+  records.length <= MOST_PER_PUSH.records &&
+  records.filter((record) => record?.type === 'scale').length <= MOST_PER_PUSH.scales;
+
+function batchesOf(records) {
+  if (fitsOnePush(records)) return [records];
+  const half = Math.ceil(records.length / 2);
+  return [records.slice(0, half), records.slice(half)].flatMap(batchesOf);
+}
 
 const DEPTH = { scale: 0, profile: 1, term: 2, course: 3 };
 
@@ -34,11 +45,7 @@ async function pullTouched(shelf, sent, remote) {
 export async function uploadPending(shelf, remote) {
   const sent = pendingRecords(shelf).sort((a, b) => sendingOrder(a) - sendingOrder(b));
   const replies = [];
-  let offset = 0;
-  do {
-    replies.push(await remote.push(sent.slice(offset, offset + MOST_RECORDS_PER_PUSH)));
-    offset += MOST_RECORDS_PER_PUSH;
-  } while (offset < sent.length);
+  for (const batch of batchesOf(sent)) replies.push(await remote.push(batch));
   const acceptedKeys = new Set(replies.flatMap((reply) => reply.accepted).map(keyOf));
   const accepted = sent.filter((record) => acceptedKeys.has(keyOf(record)));
   const pulled = await pullTouched(shelf, accepted, remote);

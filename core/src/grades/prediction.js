@@ -1,5 +1,5 @@
 // The average that a target needs. The Prediction screen and every remark's forecast use this.
-import { lowestPassingPoints, topPoints } from '../scales/grading.js';
+import { isFailing, lowestPassingPoints, topPoints } from '../scales/grading.js';
 import { divideHalfUp, formatHundredths, toHundredths } from './hundredths.js';
 import { NO_TOTALS, withFigure } from './summarize.js';
 
@@ -7,7 +7,7 @@ function nearestGrade(scale, pointsNeeded, credits) {
   const earned = (band) => toHundredths(band.points) * credits;
   const distance = (band) => Math.abs(earned(band) - pointsNeeded);
   const [band] = [...scale.bands].sort((a, b) => distance(a) - distance(b) || b.points - a.points);
-  return { letter: band.letter, fallsShort: earned(band) < pointsNeeded };
+  return { letter: band.letter, failing: isFailing(band), fallsShort: earned(band) < pointsNeeded };
 }
 
 function verdictFor(scale, pointsNeeded, credits) {

@@ -97,8 +97,11 @@ function climbTo(next, standing, outlook) {
 }
 
 /** A scale does not mark its failing class, so its points and its wording both count. */
-const isBelowAPass = ({ scale, shown, classLabel }) =>
-  shown !== null && (shown < lowestPassingPoints(scale) || /^fail/i.test(classLabel ?? ''));
+function isBelowAPass({ standing: { scale, shown, needGrade }, current, ladder }) {
+  if (shown === null || needGrade > 0) return false;
+  if (current && current !== ladder.at(-1)) return false;
+  return /^fail/i.test(current?.label ?? '') || shown < lowestPassingPoints(scale);
+}
 
 export function remarkOf(standing) {
   const { scale, shown, needGrade } = standing;
@@ -115,7 +118,7 @@ export function remarkOf(standing) {
       return details ? [{ kind, ...details }] : [];
     },
   );
-  return { facts, retakes, outlook, ladder, current, belowAPass: isBelowAPass(standing) };
+  return { facts, retakes, outlook, ladder, current, belowAPass: isBelowAPass(context) };
 }
 
 /** One term's own facts, most important first. */

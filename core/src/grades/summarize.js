@@ -43,6 +43,7 @@ export function withFigure(scale, totals) {
   };
 }
 
+/** For a plain list of courses. A whole profile goes through `standingOf`, which knows its terms. */
 export function summarize(scale, courses) {
   const entries = courses
     .filter((course) => !course.deleted)

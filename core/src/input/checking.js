@@ -6,7 +6,7 @@ export const fault = (context, message, path = context.path) =>
   context.createError({ path, message: () => message });
 
 /** `describe` may put the name of the row in front of the field's message. */
-export const schemaFor = (field, describe = (message) => message) =>
+const schemaFor = (field, describe = (message) => message) =>
   mixed()
     .nullable()
     .default(() => field.read(''))

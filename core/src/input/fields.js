@@ -1,9 +1,10 @@
 // Each input's rule, declared once for the forms, the stored data and the server.
 // `read` turns what people type into a value, and `accepts` judges a value.
 import { formatFigure, toHundredths } from '../grades/hundredths.js';
+import { INSTITUTIONS } from '../scales/builtIn.js';
 
 const LONGEST_CODE = 12;
-export const HIGHEST_MAX_POINTS = 20;
+const HIGHEST_MAX_POINTS = 20;
 
 /** Keyboards and pasted text bring full-width digits and odd spaces. */
 const plain = (typed) =>
@@ -80,7 +81,7 @@ export const fields = {
   id: matching(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i, 'An id must be a UUID.'),
   profileName: text(1, 40, 'A profile name must be 1–40 characters.'),
   institutionType: oneOf(
-    ['university', 'polytechnic', 'coe'],
+    Object.keys(INSTITUTIONS),
     'Choose a university, a polytechnic or a college of education.',
   ),
   programmeYears: wholeNumber(2, 7, 'A programme must last 2–7 years.'),
