@@ -16,10 +16,12 @@ import {
   launch,
   pass,
   press,
+  rebuildScreens,
   requestsTo,
   screen,
   setOnline,
   signIn,
+  stored,
   tab,
   tap,
 } from './support/app';
@@ -139,6 +141,15 @@ test('signing out uploads first, and ends the session on the server', async () =
   ]);
 });
 
+test('when Android rebuilds the screens, the first session keeps its tokens', async () => {
+  await launch();
+  await signIn('Continue with Google', FIRST);
+  await tap('Save profile');
+  await rebuildScreens();
+  await pass(AFTER_AN_EDIT_MS);
+  expect(id('backup-status')).toHaveTextContent('Synced');
+});
+
 test('a profile is added and deleted', async () => {
   await backedUpStudent();
   await tab('Accounts');
@@ -166,8 +177,9 @@ test('a deleted account leaves its profiles on this device, once the server conf
   expect(id('backup-status')).toHaveTextContent('Local only');
 });
 
-test('"Remove from this phone" clears the last good copy too', async () => {
+test('"Remove from this phone" clears the last good copy and any text set aside', async () => {
   await backedUpStudent();
+  await AsyncStorage.setItem('cgpa.records.setAside.1.records', (await stored()).slice(0, -1));
   await tab('Settings');
   await tap('Delete account');
   await press(screen.getByRole('checkbox', { name: 'Remove from this phone' }));

@@ -77,6 +77,15 @@ test('bad prediction input is named, and terms times credits work too', async ()
   expect(answer()).toEqual(['4.00', 'Achievable']);
 });
 
+test('a refused target saves nothing, and a failing grade is never the one to aim at', async () => {
+  await predictFrom(studentWith({ Y1S1: totalling(180, 60) }), '1.70', 60);
+  expect(answer()).toEqual(['0.40', 'Already secured']);
+  expect(screen.queryByText('Nearest grade')).toBeNull();
+  for (const typed of ['4', '45']) await fill('Target CGPA', typed);
+  await tap('Back');
+  expect(screen.getByText('See what average your target CGPA needs.')).toBeOnTheScreen();
+});
+
 test('acceptance 10: a gap at 40–44 is refused and named, with any other faults', async () => {
   await copyUniversity();
   await press(band(4).getByRole('button', { name: 'Remove band' }));

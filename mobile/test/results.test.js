@@ -101,6 +101,15 @@ test('quick deletes are all undone, a short swipe deletes nothing, and Undo ends
   expect(screen.queryByText('Undo')).toBeNull();
 });
 
+test('Undo is not offered in another term', async () => {
+  await launch({ student: studentWith({ Y1S1: THREE_COURSES, Y1S2: [] }) });
+  await press(rowWith('term-row', 'Y1S1'));
+  await swipeAway('PHY 101');
+  await tap('Delete term', 'Delete');
+  await press(id('term-row'));
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
 test('a course is edited and deleted in its form, where a letter clears the score', async () => {
   await openTerm([['CSC 101', 3, 72]]);
   await press(screen.getByText('CSC 101'));

@@ -22,7 +22,7 @@ export default function TermDetail() {
   const remark = termFactsOf(standing, term).map(sentenceFor).join(' ');
   const footer = (
     <>
-      <UndoBar />
+      <UndoBar termId={id} />
       <Action label="Add course" icon="plus" onPress={() => openNewCourse(id)} />
     </>
   );

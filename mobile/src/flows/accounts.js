@@ -1,15 +1,19 @@
 // Switching, signing out of and deleting accounts, and attaching a local profile to one.
-import { attachProfile, pendingRecords, takeIn } from '@cgpa/core';
+import { attachProfile, pendingRecords, Refusal, takeIn } from '@cgpa/core';
 import { api } from '../services/api';
 import { newId } from '../services/randomness';
 import { vault } from '../services/vault';
 import { AT_REST, noteBackup } from '../store/activity';
-import { changeRecords, useRecords, withShelves } from '../store/records';
+import {
+  ALWAYS,
+  changeRecords,
+  removeSetAsideMentioning,
+  useRecords,
+  withShelves,
+} from '../store/records';
 import { DEVICE } from '../store/storedFormat';
 import { backUp } from './backup';
 import { cloudOf, inAccountsTurn } from './session';
-
-const ALWAYS = { always: true };
 
 const without = (map, key) =>
   Object.fromEntries(Object.entries(map).filter(([other]) => other !== key));
@@ -41,23 +45,37 @@ export async function unsavedAfterBackup(accountId) {
 
 async function dropSession(accountId) {
   noteBackup(accountId, AT_REST);
-  await vault.remove(accountId);
+  // A keychain that fails must not keep a student signed in. With no account, its tokens go unused.
+  await vault.remove(accountId).catch(() => {});
 }
 
 /** The account's shelf stays, hidden, until it signs in again. */
 export const signOut = (accountId) =>
   inAccountsTurn(accountId, async () => {
-    const tokens = await vault.read(accountId);
+    const tokens = await vault.read(accountId).catch(() => null);
     await dropSession(accountId);
     changeRecords((state) => withoutAccount(state, accountId), ALWAYS);
     // Signing out must work offline. The tokens are gone from here, and will expire there.
     if (tokens) api.logOut(tokens).catch(() => {});
   });
 
+function explainUndeleted(accountId, failure) {
+  if (failure.kind === 'unauthorized')
+    throw new Refusal('Your session has ended. Sign in again, then delete the account.');
+  if (failure.kind !== 'unreachable') throw failure;
+  // The deletion may have gone through, so "Synced" has to be earned again.
+  noteBackup(accountId, { waiting: true });
+  throw new Refusal(
+    'The server did not answer, so the deletion is not confirmed. Try again when you are connected.',
+  );
+}
+
 /** Nothing on the phone changes until the server has confirmed. */
 export const deleteAccount = (accountId, { removeFromPhone }) =>
   inAccountsTurn(accountId, async () => {
-    await cloudOf(accountId).deleteAccount();
+    await cloudOf(accountId)
+      .deleteAccount()
+      .catch((failure) => explainUndeleted(accountId, failure));
     changeRecords((state) => {
       const kept = removeFromPhone ? [] : Object.values(state.shelves[accountId].records);
       const device = takeIn(state.shelves[DEVICE], kept, Date.now());
@@ -67,4 +85,5 @@ export const deleteAccount = (accountId, { removeFromPhone }) =>
       };
     }, ALWAYS);
     await dropSession(accountId);
+    if (removeFromPhone) await removeSetAsideMentioning(accountId);
   });

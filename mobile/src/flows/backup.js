@@ -3,11 +3,14 @@ import { pendingRecords, Refusal, toIso, uploadPending } from '@cgpa/core';
 import { vault } from '../services/vault';
 import { AT_REST, backupOf, noteBackup, useBackups } from '../store/activity';
 import { changeRecords, useRecords, withShelves } from '../store/records';
+import { messageOf } from '../wording/failures';
 import { cloudOf, inAccountsTurn, isSignedIn, noteSessionEnded } from './session';
 
 const AFTER_EDIT_MS = 3000;
 const FIRST_RETRY_MS = 5000;
 const LONGEST_RETRY_MS = 5 * 60 * 1000;
+
+const PASSING_FAILURES = ['unreachable', 'unavailable', 'badReply'];
 
 const timers = new Map();
 const retryDelays = new Map();
@@ -49,10 +52,10 @@ async function upload(accountId) {
 
 function noteFailure(accountId, failure) {
   if (failure.kind === 'unauthorized') return;
-  const isError = failure instanceof Refusal || ['refused', 'noBackend'].includes(failure.kind);
+  const isError = !PASSING_FAILURES.includes(failure.kind);
   noteBackup(accountId, {
     waiting: !isError,
-    lastError: isError ? failure.message : null,
+    lastError: isError ? messageOf(failure) : null,
     needsSignIn: false,
   });
   const delay = retryDelays.get(accountId) ?? FIRST_RETRY_MS;

@@ -10,6 +10,8 @@ import { finishInterruptedSignIn } from './signIn';
 import { checkIfDue } from './updates';
 
 export async function openApp() {
+  // Android rebuilds the screens when a setting changes. What is in memory is newer than the disk.
+  if (useStorageHealth.getState().opened) return;
   await openPreferences();
   await openRecords();
   keepOfflineCopy();
@@ -20,6 +22,8 @@ export function startBackgroundWork() {
   const resumingSignIn = finishInterruptedSignIn();
   // The iOS keychain outlives a reinstall. If it cannot be cleared, no account here can use it.
   if (useStorageHealth.getState().wasEmpty && !resumingSignIn) vault.clear().catch(() => {});
+
+  useStorageHealth.setState({ wasEmpty: false });
 
   const catchUp = () => {
     purgeOldDeletions();

@@ -9,7 +9,7 @@ export const holdsProfile = (records) =>
 export const restoreByMerging = (accountId) =>
   inAccountsTurn(accountId, async () => {
     const records = await cloudOf(accountId).pull();
-    if (records.length === 0) throw new Refusal('The cloud has no backup for this account yet.');
+    if (!holdsProfile(records)) throw new Refusal('The cloud has no backup for this account yet.');
     changeShelf(accountId, (shelf) => mergeFromCloud(shelf, records, Date.now()));
   });
 

@@ -2,12 +2,11 @@
 import * as rules from '@cgpa/core';
 import { useUndo } from '../store/activity';
 import { currentShelfIdOf, newProfileShelfIdOf, profileOf, shelfIdOf } from '../store/current';
-import { changeRecords, changeShelf, useRecords, withShelves } from '../store/records';
+import { ALWAYS, changeRecords, changeShelf, useRecords, withShelves } from '../store/records';
 
 export { newId } from '../services/randomness';
 
 const UNDO_MS = 5000;
-const ALWAYS = { always: true };
 
 const shelfOnScreen = () => currentShelfIdOf(useRecords.getState());
 
@@ -34,7 +33,7 @@ export const addProfile = (values) =>
     return { ...withShelves(state, { [shelfId]: shelf }), activeProfileId: values.id };
   });
 
-export const openProfile = (profile) =>
+export const selectProfile = (profile) =>
   changeRecords(() => ({ activeProfileId: profile.id }), ALWAYS);
 
 export const deleteProfile = (profile) => deleteRecord(profile, shelfIdOf(profile));
@@ -46,24 +45,22 @@ function closeUndo() {
   useUndo.setState(useUndo.getInitialState());
 }
 
-/** The delete is written at once. Deletes in quick succession share one "Undo". */
+/** The delete is written at once. A term's deletes in quick succession share one "Undo". */
 export function deleteCourse(id) {
-  const shelfId = shelfOnScreen();
-  const course = rules.findLive(useRecords.getState().shelves[shelfId], 'course', id);
+  const course = rules.findLive(useRecords.getState().shelves[shelfOnScreen()], 'course', id);
   if (!course) return;
   deleteRecord(course);
-  const undo = useUndo.getState();
-  const earlier = undo.shelfId === shelfId ? undo.courses : [];
-  useUndo.setState({ shelfId, courses: [...earlier, course] });
+  const earlier = useUndo.getState().courses.filter(({ termId }) => termId === course.termId);
+  useUndo.setState({ courses: [...earlier, course] });
   clearTimeout(undoTimer);
   undoTimer = setTimeout(closeUndo, UNDO_MS);
 }
 
 export function undoDeletes() {
-  const { shelfId, courses } = useUndo.getState();
+  const { courses } = useUndo.getState();
   closeUndo();
-  if (shelfId === shelfOnScreen())
-    applying(rules.restoreCourses, ALWAYS)(courses.map(({ id }) => id));
+
+  applying(rules.restoreCourses, ALWAYS)(courses.map(({ id }) => id));
 }
 
 export function purgeOldDeletions() {

@@ -3,23 +3,33 @@ import { emptyShelf, markWhatCloudLacks, PROVIDERS, Refusal } from '@cgpa/core';
 import { Platform } from 'react-native';
 import { api } from '../services/api';
 import { takeColdStartLink, visitForSignIn } from '../services/browser';
+import { isOnline } from '../services/connectivity';
 import { newSecret, sha256 } from '../services/randomness';
 import { vault } from '../services/vault';
 import { AT_REST, noteBackup, useSignIn } from '../store/activity';
 import { profilesOn } from '../store/current';
-import { changeRecords, useRecords, withShelves } from '../store/records';
+import { ALWAYS, changeRecords, useRecords, withShelves } from '../store/records';
 import { holdsProfile } from './restore';
 import { cloudOf, inAccountsTurn } from './session';
 
 // Kept in the vault, since Android may close the app while the browser is in front.
 const ATTEMPT = 'signInAttempt';
 
-async function refuseIfNotOffered(provider) {
+async function askWhatIsOffered() {
   const offered = await api.providers().catch((failure) => {
     if (failure.kind === 'noBackend') return {};
     throw failure;
   });
-  if (!offered[provider]) {
+  useSignIn.setState({ offered });
+  return offered;
+}
+
+/** A browser blocks a pop-up that opens long after the tap, so this asks ahead. A tap asks again if it must. */
+export const prepareSignIn = () => void askWhatIsOffered().catch(() => {});
+
+async function refuseIfNotOffered(provider) {
+  if (useSignIn.getState().offered[provider] && (await isOnline())) return;
+  if (!(await askWhatIsOffered())[provider]) {
     throw new Refusal(
       `${PROVIDERS[provider]} sign-in is not set up for this app. Everything but backup works without it.`,
     );
@@ -46,7 +56,7 @@ async function admit({ account, tokens }) {
       activeAccountId: account.id,
       activeProfileId: wasActive ? state.activeProfileId : null,
     }),
-    { always: true },
+    ALWAYS,
   );
   if (profilesOn(useRecords.getState().shelves[account.id]).length > 0) return 'results';
   return inCloud === null || holdsProfile(inCloud) ? 'restore' : 'setup';

@@ -1,13 +1,17 @@
 // What is going on right now. None of it is stored.
 import { create } from 'zustand';
 
-/** The courses that "Undo" would bring back, and their shelf. */
-export const useUndo = create(() => ({ shelfId: null, courses: [] }));
+/** The courses that "Undo" would bring back, all of one term. */
+export const useUndo = create(() => ({ courses: [] }));
 
 /** `next` is where a finished sign-in leads: 'results', 'restore' or 'setup'. */
-export const useSignIn = create(() => ({ provider: null, problem: null, next: null }));
+export const useSignIn = create(() => ({ provider: null, problem: null, next: null, offered: {} }));
 
-export const useUpdateCheck = create(() => ({ checking: false, failed: false, wokeAt: 0 }));
+export const useUpdateCheck = create(() => ({
+  checking: false,
+  failed: false,
+  wokeAt: Date.now(),
+}));
 
 /** By account id. `waiting` means that a backup could not get through, and will be tried again. */
 export const useBackups = create(() => ({}));

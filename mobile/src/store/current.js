@@ -12,7 +12,7 @@ function oncePerObject(derive) {
   };
 }
 
-export const activeAccountOf = (state) => state.accounts[state.activeAccountId] ?? null;
+const activeAccountOf = (state) => state.accounts[state.activeAccountId] ?? null;
 
 export const shelfIdOf = (profile) => profile.accountId ?? DEVICE;
 

@@ -46,7 +46,7 @@ export async function openRecords() {
 
 export const isUsable = ({ opened, fault }) => opened && !fault;
 
-export const resumeRecordsFrom = storage.resumeFrom;
+export const { resume: resumeRecords, removeSetAsideMentioning } = storage;
 
 export const saveAgain = storage.setItem;
 
@@ -54,7 +54,9 @@ export const followOtherTabs = () => onWriteFromOtherTab(RECORDS_KEY, saveAgain)
 
 const bytesOf = (state) => new TextEncoder().encode(JSON.stringify(state)).length;
 
-/** `always` is for changes that must work on a full device, such as deleting. */
+/** The option for changes that must work on a full device, such as deleting. */
+export const ALWAYS = { always: true };
+
 export function changeRecords(change, { always = false } = {}) {
   if (!isUsable(useStorageHealth.getState()))
     throw new Refusal('Your results have not opened yet.');

@@ -14,17 +14,19 @@ export const NOTHING_STORED = {
   activeProfileId: null,
 };
 
-export const encode = (state, revision) =>
-  JSON.stringify({ version: FORMAT_VERSION, revision, state });
-
 const isMap = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
+
+// Every write is checked, and nearly all of its records were checked before.
+const checked = new WeakSet();
+
+const isRecordAt = (key, record) =>
+  checked.has(record) ||
+  (readRecord(record).record && key === keyOf(record) && checked.add(record));
 
 const isShelf = (shelf) =>
   isMap(shelf) &&
   [shelf.records, shelf.pending, shelf.backedUpAt].every(isMap) &&
-  Object.entries(shelf.records).every(
-    ([key, record]) => readRecord(record).record && key === keyOf(record),
-  );
+  Object.keys(shelf.records).every((key) => isRecordAt(key, shelf.records[key]));
 
 const isState = (state) =>
   isMap(state?.shelves) &&
@@ -36,7 +38,13 @@ const isState = (state) =>
   ) &&
   (state.activeAccountId === null || typeof state.activeAccountId === 'string');
 
-/** Returns `{ state, revision }`, or `{ fault }`: 'damaged' or 'unknownVersion'. */
+/** Refuses a state that would not open again, so that a bug cannot damage what is stored. */
+export function encode({ revision, history, state }) {
+  if (!isState(state)) throw new Error('The state does not fit the stored format.');
+  return JSON.stringify({ version: FORMAT_VERSION, revision, history, state });
+}
+
+/** Returns `{ revision, history, state }`, or `{ fault }`: 'damaged' or 'unknownVersion'. */
 export function decode(text) {
   let stored;
   try {
@@ -46,6 +54,7 @@ export function decode(text) {
   }
   if (typeof stored?.version !== 'number') return { fault: 'damaged' };
   if (stored.version !== FORMAT_VERSION) return { fault: 'unknownVersion' };
-  if (!Number.isInteger(stored.revision) || !isState(stored.state)) return { fault: 'damaged' };
-  return { state: stored.state, revision: stored.revision };
+  const { revision, history, state } = stored;
+  const isWhole = Number.isInteger(revision) && Array.isArray(history) && isState(state);
+  return isWhole ? { revision, history, state } : { fault: 'damaged' };
 }

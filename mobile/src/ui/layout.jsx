@@ -23,5 +23,4 @@ export const fit = StyleSheet.create({
   start: { alignSelf: 'flex-start' },
   /** Lines a quiet button's label up with the text above it, at the foot of a card. */
   tucked: { margin: -gap.small },
-  centred: { textAlign: 'center' },
 });

@@ -48,6 +48,12 @@ export async function closeApp() {
 export async function launch({ student, path = '/' } = {}) {
   await closeApp();
   if (student) await AsyncStorage.setItem(RECORDS_KEY, storedTextFor(student));
+  await rebuildScreens(path);
+}
+
+/** Mounts the screens anew over whatever is in memory. */
+export async function rebuildScreens(path = '/') {
+  running?.unmount();
   running = renderRouter(`${__dirname}/../../app`, { initialUrl: path });
   await pass();
   await pass();

@@ -6,6 +6,7 @@ export const storedTextFor = ({ shelf, profileId }) =>
   JSON.stringify({
     version: 1,
     revision: 1,
+    history: ['first'],
     state: {
       shelves: { device: shelf },
       accounts: {},

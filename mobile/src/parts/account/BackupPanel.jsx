@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { backUp } from '../../flows/backup';
 import { Action, Notice, Pair, Panel } from '../../ui';
 import { moment } from '../../wording/phrases';
@@ -10,6 +11,7 @@ import { useSyncState } from './useSyncState';
 export function BackupPanel({ account }) {
   const { pendingCount, running, waiting, lastError, needsSignIn } = useSyncState(account.id);
   const [restored, setRestored] = useState(false);
+  useFocusEffect(useCallback(() => () => setRestored(false), []));
   return (
     <Panel keyCard title={account.displayName}>
       <Pair name="Last backup" value={account.lastSyncAt ? moment(account.lastSyncAt) : 'Never'} />
@@ -23,7 +25,9 @@ export function BackupPanel({ account }) {
         )}
       </Notice>
       <SignInProblem />
-      {restored && <Notice tone="good" message="Your results are restored." />}
+      {restored && !lastError && !waiting && (
+        <Notice tone="good" message="Your results are restored." />
+      )}
       <Action
         label="Back up now"
         icon="upload-cloud"

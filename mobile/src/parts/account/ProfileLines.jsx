@@ -1,6 +1,6 @@
 import { INSTITUTIONS } from '@cgpa/core';
 import { View } from 'react-native';
-import { deleteProfile, openProfile } from '../../flows/results';
+import { deleteProfile, selectProfile } from '../../flows/results';
 import { profileOf, profilesOn } from '../../store/current';
 import { useRecords } from '../../store/records';
 import { Action, Cluster, Panel, Words } from '../../ui';
@@ -15,7 +15,7 @@ function ProfileLine({ profile, attachTo }) {
   const where = profile.accountId ? 'from this device and from the cloud' : 'from this device';
 
   function show() {
-    openProfile(profile);
+    selectProfile(profile);
     goTo('/dashboard');
   }
 

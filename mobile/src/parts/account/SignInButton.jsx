@@ -1,18 +1,16 @@
 import { PROVIDERS } from '@cgpa/core';
 import { useFocusEffect } from 'expo-router';
-import { signIn } from '../../flows/signIn';
+import { useEffect } from 'react';
+import { prepareSignIn, signIn } from '../../flows/signIn';
 import { useSignIn } from '../../store/activity';
 import { Action, Notice } from '../../ui';
 
-export function SignInButton({
-  provider,
-  label = `Continue with ${PROVIDERS[provider]}`,
-  look = 'outlined',
-}) {
+export function SignInButton({ provider, label, look = 'outlined' }) {
+  useEffect(prepareSignIn, []);
   const underWay = useSignIn((state) => state.provider);
   return (
     <Action
-      label={label}
+      label={label ?? `Continue with ${PROVIDERS[provider]}`}
       look={look}
       busy={underWay === provider && 'Signing in…'}
       disabled={underWay !== null && underWay !== provider}

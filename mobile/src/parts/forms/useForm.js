@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
-import { messageOf } from './useTask';
+import { messageOf } from '../../wording/failures';
 
 /**
  * Holds what has been typed, and checks it with `read`, one of core's form readers.

@@ -1,11 +1,5 @@
-import { Refusal } from '@cgpa/core';
 import { useState } from 'react';
-
-/** Refusals and backend failures are worded for the student. Anything else is not. */
-export const messageOf = (error) =>
-  error instanceof Refusal || error.name === 'ApiFailure'
-    ? error.message
-    : 'That did not work. Please try again.';
+import { messageOf } from '../../wording/failures';
 
 /** Runs what a button does, and keeps whether it is `busy` and the `problem` if it failed. */
 export function useTask() {

@@ -52,7 +52,9 @@ function Answer({ prediction }) {
           value={requiredAverage(prediction)}
           testID="required-average"
         />
-        {verdict !== 'unreachable' && <Figure tile label="Nearest grade" value={nearest.letter} />}
+        {verdict !== 'unreachable' && !nearest.failing && (
+          <Figure tile label="Nearest grade" value={nearest.letter} />
+        )}
       </Cluster>
       <Words>{explanation(prediction)}</Words>
     </Panel>
@@ -62,6 +64,7 @@ function Answer({ prediction }) {
 export function Predictor({ standing }) {
   const { scale, needGrade } = standing;
   const [typed, setTyped] = useState(() => typedFrom(standing));
+  const [targetOnOpening] = useState(standing.profile.targetCgpa);
   const [begun, setBegun] = useState(typed.target !== '');
   const { values, errors } = readPredictionForm(scale, typed);
   const savedTarget = optional(targetField(scale));
@@ -70,8 +73,10 @@ export function Predictor({ standing }) {
     setTyped({ ...typed, [name]: value });
     setBegun(true);
     if (name !== 'target') return;
-    const targetCgpa = savedTarget.read(value);
-    if (savedTarget.accepts(targetCgpa)) editProfile({ targetCgpa });
+    // A refused "45" must not leave behind the "4" that it began with.
+    const read = savedTarget.read(value);
+    const targetCgpa = savedTarget.accepts(read) ? read : targetOnOpening;
+    if (targetCgpa !== standing.profile.targetCgpa) editProfile({ targetCgpa });
   }
 
   const bind = (name) => ({

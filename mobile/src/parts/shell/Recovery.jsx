@@ -1,7 +1,7 @@
 // Shown in place of the app when the stored results cannot be opened. Nothing is overwritten.
 import { liveRecords } from '@cgpa/core';
-import { openRecords, resumeRecordsFrom, useStorageHealth } from '../../store/records';
-import { NOTHING_STORED } from '../../store/storedFormat';
+import { openRecords, resumeRecords, useStorageHealth } from '../../store/records';
+
 import { Action, Notice, Page, Panel, Words } from '../../ui';
 import { counted } from '../../wording/phrases';
 
@@ -25,21 +25,13 @@ export function Recovery() {
       {goodCopy && fault !== 'unknownVersion' && (
         <Panel title="Last good copy">
           <Words>It holds {counted(coursesIn(goodCopy), 'course')}.</Words>
-          <Action
-            label="Use the last good copy"
-            look="outlined"
-            onPress={() => resumeRecordsFrom(goodCopy)}
-          />
+          <Action label="Use the last good copy" look="outlined" onPress={resumeRecords} />
         </Panel>
       )}
       {!goodCopy && fault === 'damaged' && (
         <Panel title="There is no good copy">
           <Words>You can start afresh, then sign in to restore anything that you backed up.</Words>
-          <Action
-            label="Start afresh"
-            look="outlined"
-            onPress={() => resumeRecordsFrom(NOTHING_STORED)}
-          />
+          <Action label="Start afresh" look="outlined" onPress={resumeRecords} />
         </Panel>
       )}
     </Page>

@@ -5,10 +5,10 @@ import { corner, gap, usePalette } from '../../theme';
 import { Action, Cluster, Words } from '../../ui';
 import { counted } from '../../wording/phrases';
 
-export function UndoBar() {
+export function UndoBar({ termId }) {
   const palette = usePalette();
   const courses = useUndo((undo) => undo.courses);
-  if (courses.length === 0) return null;
+  if (courses[0]?.termId !== termId) return null;
   return (
     <Cluster justify="space-between" style={[styles.bar, { backgroundColor: palette.primaryTint }]}>
       <Words role="alert">{`${courses.length === 1 ? courses[0].code : counted(courses.length, 'course')} deleted.`}</Words>

@@ -5,7 +5,7 @@ import { PROVIDERS, readPulledRecord } from '@cgpa/core';
 const hasText = (value, ...names) =>
   names.every((name) => typeof value?.[name] === 'string' && value[name] !== '');
 
-export const isAccount = (account) =>
+const isAccount = (account) =>
   hasText(account, 'id', 'displayName', 'createdAt') && Object.hasOwn(PROVIDERS, account.provider);
 
 export const readProviders = (body) =>
