@@ -1,3 +1,4 @@
+// The root stack, inside the shell that waits for stored results.
 import { Stack } from 'expo-router';
 import { useAfterSignIn } from '../src/parts/account/useAfterSignIn';
 import { Shell } from '../src/parts/shell/Shell';

@@ -1,3 +1,4 @@
+// Sends a newcomer to Welcome and everyone else to Dashboard.
 import { Redirect } from 'expo-router';
 import { useIsNewcomer } from '../src/store/current';
 

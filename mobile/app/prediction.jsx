@@ -1,3 +1,4 @@
+// The average that a target needs.
 import { goBack } from '../src/parts/navigation';
 import { Predictor } from '../src/parts/prediction/Predictor';
 import { NotFound } from '../src/parts/shell/NotFound';

@@ -1,3 +1,4 @@
+// Profile setup, or with `edit` the same form for the profile on screen.
 import { useLocalSearchParams } from 'expo-router';
 import { ProfileForm } from '../src/parts/profile/ProfileForm';
 import { profileOf } from '../src/store/current';

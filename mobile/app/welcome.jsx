@@ -1,3 +1,4 @@
+// The first screen, and the way to add an account.
 import { PROVIDERS } from '@cgpa/core';
 import { Image } from 'react-native';
 import { SignInButton, SignInProblem } from '../src/parts/account/SignInButton';

@@ -1,3 +1,4 @@
+// The accounts and profiles on this device.
 import { AccountPanel } from '../../src/parts/account/AccountPanel';
 import { ProfileLines } from '../../src/parts/account/ProfileLines';
 import { SignInProblem } from '../../src/parts/account/SignInButton';

@@ -1,3 +1,4 @@
+// Backup & restore.
 import { AttachOffer } from '../../src/parts/account/AttachOffer';
 import { BackupPanel } from '../../src/parts/account/BackupPanel';
 import { StatusChip } from '../../src/parts/account/StatusChip';

@@ -1,3 +1,4 @@
+// Where the student stands: the CGPA, its remark and the terms.
 import { StatusChip } from '../../src/parts/account/StatusChip';
 import { Results } from '../../src/parts/dashboard/Results';
 import { useTermWarmUp } from '../../src/parts/dashboard/useTermWarmUp';

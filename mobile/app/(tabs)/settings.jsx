@@ -1,3 +1,4 @@
+// Profile, scales, theme, updates and deleting the account.
 import { DeleteAccount } from '../../src/parts/account/DeleteAccount';
 import { Opener } from '../../src/parts/forms/Opener';
 import { goTo, openProfileEditor } from '../../src/parts/navigation';

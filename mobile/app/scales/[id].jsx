@@ -1,3 +1,4 @@
+// One scale: its table, note and source.
 import { scaleOf } from '@cgpa/core';
 import { useLocalSearchParams } from 'expo-router';
 import { goBack } from '../../src/parts/navigation';

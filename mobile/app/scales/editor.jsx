@@ -1,3 +1,4 @@
+// Edits the scale in `edit`, or a copy of the one in `copy`.
 import { scaleOf } from '@cgpa/core';
 import { useLocalSearchParams } from 'expo-router';
 import { ScaleEditor } from '../../src/parts/scales/ScaleEditor';

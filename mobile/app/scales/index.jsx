@@ -1,3 +1,4 @@
+// Every scale that the profile could use.
 import { INSTITUTIONS, scalesOn } from '@cgpa/core';
 import { goBack, openScale } from '../../src/parts/navigation';
 import { useCurrentShelf, useStanding } from '../../src/store/current';

@@ -1,3 +1,4 @@
+// One term's GPA and courses.
 import { termFactsOf } from '@cgpa/core';
 import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';

@@ -1,3 +1,4 @@
+// The standing, for screens that stay mounted under others.
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useStanding } from '../store/current';

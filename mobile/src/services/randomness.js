@@ -1,3 +1,4 @@
+// New ids and secrets, and their hashes.
 import { CryptoDigestAlgorithm, digestStringAsync, getRandomValues } from 'expo-crypto';
 import { v4 } from 'uuid';
 

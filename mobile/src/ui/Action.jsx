@@ -1,3 +1,4 @@
+// Buttons, in five looks.
 import { StyleSheet } from 'react-native';
 import { corner, gap, usePalette } from '../theme';
 import { Glyph } from './Glyph';

@@ -1,3 +1,4 @@
+// Choosing one of a few values.
 import { StyleSheet } from 'react-native';
 import { corner, gap, usePalette } from '../theme';
 import { Labelled } from './Labelled';

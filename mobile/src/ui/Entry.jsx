@@ -1,3 +1,4 @@
+// Paper's text input, with a label that stays put.
 import { useId } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';

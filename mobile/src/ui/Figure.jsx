@@ -1,3 +1,4 @@
+// A number that matters.
 import { StyleSheet, View } from 'react-native';
 import { corner, gap, usePalette } from '../theme';
 import { Words } from './Words';

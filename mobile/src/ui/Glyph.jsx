@@ -1,3 +1,4 @@
+// Icons, from one set.
 import Feather from '@expo/vector-icons/Feather';
 import { size, usePalette } from '../theme';
 

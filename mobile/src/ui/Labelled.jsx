@@ -1,3 +1,4 @@
+// The frame of every form control.
 import { Pile } from './layout';
 import { Words } from './Words';
 

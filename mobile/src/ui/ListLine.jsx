@@ -1,3 +1,4 @@
+// A row that leads somewhere.
 import { StyleSheet, View } from 'react-native';
 import { gap, usePalette } from '../theme';
 import { Glyph } from './Glyph';

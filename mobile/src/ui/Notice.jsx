@@ -1,3 +1,4 @@
+// News, warnings and errors.
 import { StyleSheet, View } from 'react-native';
 import { corner, gap, usePalette } from '../theme';
 import { Glyph } from './Glyph';

@@ -1,3 +1,4 @@
+// Two-column facts.
 import { Cluster } from './layout';
 import { Words } from './Words';
 

@@ -1,3 +1,4 @@
+// Cards.
 import { StyleSheet, View } from 'react-native';
 import { corner, gap, size, usePalette } from '../theme';
 import { Words } from './Words';

@@ -1,3 +1,4 @@
+// Press feedback from Paper.
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { gap, size } from '../theme';

@@ -1,3 +1,4 @@
+// The tab bar.
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gap, size, usePalette } from '../theme';

@@ -1,3 +1,4 @@
+// Press feedback for rows.
 import { Pressable, StyleSheet } from 'react-native';
 import { gap, size } from '../theme';
 

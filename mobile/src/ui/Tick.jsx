@@ -1,3 +1,4 @@
+// A check box.
 import { Glyph } from './Glyph';
 import { Tappable } from './Tappable';
 import { Words } from './Words';

@@ -1,3 +1,4 @@
+// All text goes through this, so that it follows the theme.
 import { Text } from 'react-native';
 import { lettering, usePalette } from '../theme';
 

@@ -1,3 +1,4 @@
+// Rows, columns and how things share them.
 import { StyleSheet, View } from 'react-native';
 import { gap } from '../theme';
 

@@ -1,3 +1,4 @@
+// Keyboard movement in a dropdown.
 import { useRef } from 'react';
 
 const STEPS = { ArrowDown: 1, ArrowUp: -1 };

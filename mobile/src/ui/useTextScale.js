@@ -1,3 +1,4 @@
+// The text size setting.
 import { useWindowDimensions } from 'react-native';
 import { BROWSER_TEXT_SCALE } from '../browserTextScale';
 

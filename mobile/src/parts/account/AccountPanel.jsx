@@ -1,3 +1,4 @@
+// One account on the Accounts tab.
 import { PROVIDERS } from '@cgpa/core';
 import { useState } from 'react';
 import { View } from 'react-native';

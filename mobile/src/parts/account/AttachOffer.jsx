@@ -1,3 +1,4 @@
+// Attaching a local profile to an account, after a confirm step.
 import { attachToAccount } from '../../flows/accounts';
 import { profilesOn, useActiveAccount } from '../../store/current';
 import { useRecords } from '../../store/records';

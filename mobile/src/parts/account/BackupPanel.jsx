@@ -1,3 +1,4 @@
+// An account's backup status and its two actions.
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { backUp } from '../../flows/backup';

@@ -1,3 +1,4 @@
+// The confirm step for deleting an account.
 import { useState } from 'react';
 import { deleteAccount } from '../../flows/accounts';
 import { Tick } from '../../ui';

@@ -1,3 +1,4 @@
+// One shelf's profiles, to open, attach or delete.
 import { INSTITUTIONS } from '@cgpa/core';
 import { View } from 'react-native';
 import { deleteProfile, selectProfile } from '../../flows/results';

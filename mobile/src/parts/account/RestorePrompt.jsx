@@ -1,3 +1,4 @@
+// Asks whether to merge or replace, and confirms a replace.
 import { unsavedChangesIn } from '@cgpa/core';
 import { useState } from 'react';
 import { restoreByMerging, restoreByReplacing } from '../../flows/restore';

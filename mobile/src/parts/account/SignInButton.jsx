@@ -1,3 +1,4 @@
+// Starting a sign-in, and showing why one failed.
 import { PROVIDERS } from '@cgpa/core';
 import { useFocusEffect } from 'expo-router';
 import { useEffect } from 'react';

@@ -1,3 +1,4 @@
+// Local only, Synced, Pending or Error.
 import { Chip } from 'react-native-paper';
 import { corner, lettering, size, usePalette } from '../../theme';
 import { Cluster, Words } from '../../ui';

@@ -1,3 +1,4 @@
+// Goes where a finished sign-in leads.
 import { useEffect } from 'react';
 import { useSignIn } from '../../store/activity';
 import { goHome, goTo, openNewProfile } from '../navigation';

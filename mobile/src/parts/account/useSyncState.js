@@ -1,3 +1,4 @@
+// Backup status for the screens.
 import { pendingRecords } from '@cgpa/core';
 import { backupOf, useBackups } from '../../store/activity';
 import { currentShelfIdOf } from '../../store/current';

@@ -1,3 +1,4 @@
+// Chooses a free slot for a new term.
 import { freeSlotsOf, LONGEST_PROGRAMME, slotLabel, termFor } from '@cgpa/core';
 import { useState } from 'react';
 import { addTerm } from '../../flows/results';

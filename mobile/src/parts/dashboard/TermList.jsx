@@ -1,3 +1,4 @@
+// The terms in academic order, each with its GPA and class.
 import { ListLine, Panel } from '../../ui';
 import { counted, dotted, NO_FIGURE, slotCaption } from '../../wording/phrases';
 import { openTerm } from '../navigation';

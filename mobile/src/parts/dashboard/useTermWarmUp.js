@@ -1,3 +1,4 @@
+// Makes the first term open sooner.
 import { useEffect } from 'react';
 
 const AFTER_FIRST_PAINT_MS = 100;

@@ -1,3 +1,4 @@
+// Asks before something that is hard to undo.
 import { Action, Notice, Prompt, Words } from '../../ui';
 import { useTask } from './useTask';
 

@@ -1,3 +1,4 @@
+// Keeps whether a dialog is open.
 import { useState } from 'react';
 import { Action } from '../../ui';
 

@@ -1,3 +1,4 @@
+// The state that every form shares.
 import { useCallback, useRef, useState } from 'react';
 import { messageOf } from '../../wording/failures';
 

@@ -1,3 +1,4 @@
+// Guards a form's unsaved changes.
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';

@@ -1,3 +1,4 @@
+// The state of a slow or fallible action.
 import { useState } from 'react';
 import { messageOf } from '../../wording/failures';
 

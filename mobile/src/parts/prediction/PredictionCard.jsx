@@ -1,3 +1,4 @@
+// Dashboard's line on the saved target.
 import { outlookOf, predict, toHundredths } from '@cgpa/core';
 import { Action, Panel, Words } from '../../ui';
 import { targetSummary } from '../../wording/prediction';

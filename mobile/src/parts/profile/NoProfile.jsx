@@ -1,3 +1,4 @@
+// Dashboard's empty state.
 import { useActiveAccount } from '../../store/current';
 import { Action, Panel, Words } from '../../ui';
 import { goTo, openNewProfile } from '../navigation';

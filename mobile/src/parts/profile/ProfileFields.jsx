@@ -1,3 +1,4 @@
+// The profile form's controls.
 import { fields, INSTITUTIONS, POLYTECHNIC_TOP_GRADES } from '@cgpa/core';
 import { Choice, Entry, Labelled, Notice, Picker } from '../../ui';
 import { counted } from '../../wording/phrases';

@@ -1,3 +1,4 @@
+// Using, copying, editing and deleting a scale.
 import { deleteRecord, editProfile } from '../../flows/results';
 import { useStanding } from '../../store/current';
 import { Action, Cluster } from '../../ui';

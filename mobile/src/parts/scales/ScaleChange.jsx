@@ -1,3 +1,4 @@
+// The preview of a change of scale.
 import { previewScaleChange } from '@cgpa/core';
 import { useState } from 'react';
 import { useCurrentShelf } from '../../store/current';

@@ -1,3 +1,4 @@
+// Where a built-in format comes from.
 import { openPage } from '../../services/browser';
 import { Action, fit, Panel, Words } from '../../ui';
 import { EVIDENCE } from '../../wording/scales';

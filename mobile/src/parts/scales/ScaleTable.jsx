@@ -1,3 +1,4 @@
+// A scale's grades and classes.
 import { bandsHighestFirst, classesHighestFirst } from '@cgpa/core';
 import { Pair, Panel, Pile } from '../../ui';
 import { dotted } from '../../wording/phrases';

@@ -1,3 +1,4 @@
+// The router's error boundary.
 import { Action, Notice, Page } from '../../ui';
 
 /** In place of a blank page, if a screen ever fails to draw. */

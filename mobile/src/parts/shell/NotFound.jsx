@@ -1,3 +1,4 @@
+// For a link to something that is not there.
 import { Action, Page, Panel, Words } from '../../ui';
 import { goBack, goHome } from '../navigation';
 

@@ -1,3 +1,4 @@
+// System, light or dark.
 import { THEMES, usePreferences } from '../../store/preferences';
 import { Choice, Notice, Panel } from '../../ui';
 import { useTask } from '../forms/useTask';

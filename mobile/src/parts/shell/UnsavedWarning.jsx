@@ -1,3 +1,4 @@
+// Says that a write failed.
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { saveAgain, useStorageHealth } from '../../store/records';

@@ -1,3 +1,4 @@
+// The course form's controls.
 import { bandForScore, bandsHighestFirst, fields } from '@cgpa/core';
 import { Choice, Cluster, Entry } from '../../ui';
 import { counted, dotted } from '../../wording/phrases';

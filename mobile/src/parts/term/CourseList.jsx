@@ -1,3 +1,4 @@
+// A term's courses, in two columns on a wide screen.
 import { useCallback, useDeferredValue } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';

@@ -1,3 +1,4 @@
+// One course: tap to edit, pick a grade in place, or swipe to delete.
 import { bandForCourse, bandsHighestFirst, isFailing } from '@cgpa/core';
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,3 +1,4 @@
+// Renaming and deleting a term.
 import { readTermForm } from '@cgpa/core';
 import { memo } from 'react';
 import { deleteRecord, renameTerm } from '../../flows/results';

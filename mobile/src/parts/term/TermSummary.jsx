@@ -1,3 +1,4 @@
+// A term's GPA, class and credits.
 import { gap } from '../../theme';
 import { Cluster, Figure, Panel, Words } from '../../ui';
 import { counted, NO_FIGURE } from '../../wording/phrases';

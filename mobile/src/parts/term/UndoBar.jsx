@@ -1,3 +1,4 @@
+// Offers to bring back the courses just deleted from a term.
 import { StyleSheet } from 'react-native';
 import { undoDeletes } from '../../flows/results';
 import { useUndo } from '../../store/activity';

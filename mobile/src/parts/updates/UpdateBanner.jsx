@@ -1,3 +1,4 @@
+// Dashboard's news of a newer version.
 import { postpone, useUpdate } from '../../flows/updates';
 import { openPage } from '../../services/browser';
 import { Action, Cluster, Notice } from '../../ui';

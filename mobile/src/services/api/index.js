@@ -1,3 +1,4 @@
+// The client for the backend that this build uses.
 import { BACKEND_URL } from '../addresses';
 import { apiAt } from './client.js';
 
