@@ -69,6 +69,13 @@ test('a file as an operator saves it is read', () => {
   );
 });
 
+test('a start time may have a space, and a zone with no colon', () => {
+  const [{ availableFrom }] = readReleases(
+    fileWith([release('1.2.0', { availableFrom: '2027-02-01 09:00:00+0100' })]),
+  );
+  assert.equal(Date.parse(availableFrom), Date.UTC(2027, 1, 1, 8));
+});
+
 for (const [entry, cause] of [
   [release('2.x'), 'version must be a version in quotes, such as "1.2.0", but is "2.x"'],
   [release(1.1), 'version must be a version in quotes'],

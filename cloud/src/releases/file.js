@@ -45,6 +45,7 @@ const ENTRY_FIELDS = {
       String(value)
         .trim()
         .replace(' ', 'T')
+        .replace(/(T.+[+-]\d\d)(\d\d)$/, '$1:$2')
         .replace(/^\d{4}-\d\d-\d\d$/, '$&T00:00+01:00'),
     accepts: isIsoTime,
     message:

@@ -14,7 +14,7 @@ function setHeaders(response, file) {
   response.setHeader('referrer-policy', 'no-referrer');
   response.setHeader(
     'content-security-policy',
-    "script-src 'self'; object-src 'none'; frame-ancestors 'none'",
+    "object-src 'none'; base-uri 'none'; frame-ancestors 'none'",
   );
 }
 
