@@ -20,9 +20,15 @@ const SUITES = {
     await buildWebIfNeeded();
     runNodeTests('test/journeys');
   },
+  release() {
+    installChromiumIfNeeded();
+    runNodeTests('test/release');
+  },
 };
 
-const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
+// The release suite installs the project twice more, so it runs only when named.
+const usual = Object.keys(SUITES).filter((name) => name !== 'release');
+const chosen = process.argv.length > 2 ? process.argv.slice(2) : usual;
 if (!chosen.every((name) => Object.hasOwn(SUITES, name))) {
   report(`The suites are ${Object.keys(SUITES).join(', ')}.`);
   process.exit(1);
