@@ -75,25 +75,33 @@ export const FONT = {
   800: 'Inter_800ExtraBold',
 };
 
-const face = (points, weight, leading = 1.35) => ({
-  fontFamily: FONT[weight],
-  fontSize: points * BROWSER_TEXT_SCALE,
-  lineHeight: Math.round(points * BROWSER_TEXT_SCALE * leading),
-});
+// The largest styles grow least, or a title would break mid-word on a narrow phone.
+export const MOST_ENLARGEMENT = { hero: 1.5, figure: 1.3, title: 1.4, metric: 1.7 };
 
-const figureFace = (points) => ({ ...face(points, 800, 1.2), fontVariant: ['tabular-nums'] });
+const TABULAR = { fontVariant: ['tabular-nums'] };
 
-export const lettering = {
-  hero: figureFace(52),
-  figure: figureFace(30),
-  metric: figureFace(20),
-  title: face(22, 800, 1.25),
-  section: face(16, 700),
-  strong: face(15, 700),
-  body: face(15, 400, 1.45),
+/** Each is [size, weight, line height, anything else]. */
+const FACES = {
+  hero: [52, 800, 1.2, TABULAR],
+  figure: [30, 800, 1.2, TABULAR],
+  metric: [20, 800, 1.2, TABULAR],
+  title: [22, 800, 1.25],
+  section: [16, 700, 1.35],
+  strong: [15, 700, 1.35],
+  body: [15, 400, 1.45],
   // Safari zooms in on a field with smaller text.
-  input: face(16, 400),
-  caption: face(13, 400),
-  choice: face(13, 600),
-  label: face(12, 600),
+  input: [16, 400, 1.35],
+  caption: [13, 400, 1.35],
+  choice: [13, 600, 1.35],
+  label: [12, 600, 1.35],
 };
+
+export const lettering = Object.fromEntries(
+  Object.entries(FACES).map(([kind, [points, weight, leading, rest]]) => {
+    const fontSize = points * Math.min(BROWSER_TEXT_SCALE, MOST_ENLARGEMENT[kind] ?? Infinity);
+    return [
+      kind,
+      { fontFamily: FONT[weight], fontSize, lineHeight: Math.round(fontSize * leading), ...rest },
+    ];
+  }),
+);

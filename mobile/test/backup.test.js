@@ -1,4 +1,3 @@
-import { DAY } from '../../core/test/support/records';
 import {
   addSecondAccount,
   AFTER_AN_EDIT_MS,
@@ -8,6 +7,7 @@ import {
   regradeMaths,
 } from './support/accounts';
 import {
+  coursesStoredAfter,
   activeAccountId,
   id,
   launch,
@@ -165,12 +165,7 @@ test('a deleted course leaves the phone 30 days after it was backed up', async (
   await setOnline(false);
   await press(id('term-row'));
   await swipeAway('MTH 101');
-  const keptAfter = async (days) => {
-    jest.setSystemTime(Date.now() + days * DAY);
-    await launch();
-    return coursesIn(await stored()).length;
-  };
-  expect(await keptAfter(45)).toBe(2);
+  expect(await coursesStoredAfter(45)).toBe(2);
   await setOnline(true);
-  expect([await keptAfter(29), await keptAfter(1.01)]).toEqual([2, 1]);
+  expect([await coursesStoredAfter(29), await coursesStoredAfter(1.01)]).toEqual([2, 1]);
 });

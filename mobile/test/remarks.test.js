@@ -74,6 +74,11 @@ test('the full remark shows its working, and follows an edit, a delete and an un
   expect(id('term-remark')).toHaveTextContent(/CHM 117/);
   await regrade('CHM 117', 'A · 70–100 · 5 points');
   await tap('Back');
+  await press(rowWith('term-row', 'Y1S2'));
+  expect(id('term-remark')).toHaveTextContent(
+    'Your best term so far. This term raised your CGPA by 0.03, from 4.00 to 4.03.',
+  );
+  await tap('Back');
   expect(id('remark')).toHaveTextContent(/^Second Class UpperFirst Class is 0.47 away/);
 });
 

@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { DAY, studentWith, studentWithCourses } from '../../core/test/support/records';
+import { studentWith, studentWithCourses } from '../../core/test/support/records';
 import { useRecords } from '../src/store/records';
 import { NOTHING_STORED } from '../src/store/storedFormat';
 import {
+  coursesStoredAfter,
   addCourse,
   closeApp,
   id,
@@ -144,17 +145,13 @@ test('a deleted course leaves a local profile for good after 30 days', async () 
   await launch({ student: student() });
   await press(id('term-row'));
   await swipeAway('MTH 101');
-  const keptAfter = async (days) => {
-    jest.setSystemTime(Date.now() + days * DAY);
-    await launch();
-    return coursesIn(await stored()).length;
-  };
-  expect([await keptAfter(29), await keptAfter(1.01)]).toEqual([2, 1]);
+  expect([await coursesStoredAfter(29), await coursesStoredAfter(1.01)]).toEqual([2, 1]);
 });
 
 test('the stored sample of format 1 opens whole', async () => {
   const sample = JSON.parse(readFileSync(`${__dirname}/samples/format-1.json`, 'utf8'));
   await AsyncStorage.multiSet(Object.entries(sample));
+  device.online = false;
   await launch();
   expect(id('cgpa')).toHaveTextContent('4.00');
   expect(screen.getByText('University (copy)')).toBeOnTheScreen();

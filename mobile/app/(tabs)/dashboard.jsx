@@ -1,5 +1,5 @@
 // Where the student stands: the CGPA, its remark and the terms.
-import { StatusChip } from '../../src/parts/account/StatusChip';
+
 import { Results } from '../../src/parts/dashboard/Results';
 import { useTermWarmUp } from '../../src/parts/dashboard/useTermWarmUp';
 import { NoProfile } from '../../src/parts/profile/NoProfile';
@@ -14,7 +14,6 @@ export default function Dashboard() {
     <Page inTabs title={standing?.profile.name ?? 'CGPA Calculator'} caption={standing?.scale.name}>
       <UpdateBanner />
       {standing ? <Results standing={standing} /> : <NoProfile />}
-      <StatusChip />
     </Page>
   );
 }

@@ -1,6 +1,7 @@
 // One scale: its table, note and source.
 import { scaleOf } from '@cgpa/core';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { goBack } from '../../src/parts/navigation';
 import { ScaleActions } from '../../src/parts/scales/ScaleActions';
 import { ScaleSource } from '../../src/parts/scales/ScaleSource';
@@ -14,7 +15,8 @@ import { isUnconfirmed, scaleCaption, UNCONFIRMED } from '../../src/wording/scal
 export default function ScaleDetail() {
   const scale = scaleOf(useCurrentShelf(), useLocalSearchParams().id);
   const inUse = useStanding()?.scale === scale;
-  if (scale.missing) return <NotFound what="scale" />;
+  const [wasFound] = useState(!scale.missing);
+  if (scale.missing) return <NotFound what="scale" deleted={wasFound} />;
   return (
     <Page
       title={scale.name}

@@ -1,6 +1,7 @@
 // One term's GPA and courses.
 import { termFactsOf } from '@cgpa/core';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { goBack, openNewCourse } from '../../src/parts/navigation';
 import { NotFound } from '../../src/parts/shell/NotFound';
@@ -18,7 +19,8 @@ export default function TermDetail() {
   const { id } = useLocalSearchParams();
   const standing = useStandingInView();
   const term = standing?.terms.find((candidate) => candidate.id === id);
-  if (!term) return <NotFound what="term" />;
+  const [wasFound] = useState(Boolean(term));
+  if (!term) return <NotFound what="term" deleted={wasFound} />;
 
   const remark = termFactsOf(standing, term).map(sentenceFor).join(' ');
   const footer = (

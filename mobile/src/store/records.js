@@ -52,6 +52,14 @@ export const saveAgain = storage.setItem;
 
 export const followOtherTabs = () => onWriteFromOtherTab(RECORDS_KEY, saveAgain);
 
+// No valid record is larger, marks included. Measuring is slow, so it is done only near the limit.
+const mostBytesOf = ({ type }) => (type === 'scale' ? 12_000 : 1000);
+
+const mayBeFull = ({ shelves }) =>
+  Object.values(shelves)
+    .flatMap((shelf) => Object.values(shelf.records))
+    .reduce((total, record) => total + mostBytesOf(record), 0) > MOST_BYTES;
+
 const bytesOf = (state) => new TextEncoder().encode(JSON.stringify(state)).length;
 
 /** The option for changes that must work on a full device, such as deleting. */
@@ -62,7 +70,7 @@ export function changeRecords(change, { always = false } = {}) {
     throw new Refusal('Your results have not opened yet.');
   const before = useRecords.getState();
   const after = { ...before, ...change(before) };
-  const bytes = always ? 0 : bytesOf(after);
+  const bytes = always || !mayBeFull(after) ? 0 : bytesOf(after);
   if (bytes > MOST_BYTES && bytes > bytesOf(before)) {
     throw new Refusal(
       'This device is full: it holds about 5,000 courses. Deleting some makes room after 30 days.',

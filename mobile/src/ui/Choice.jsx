@@ -12,7 +12,11 @@ import { Words } from './Words';
  */
 export function Choice({ label, name = label, options, value, onChange, across, error, hint }) {
   const palette = usePalette();
-  const column = across && { flexGrow: 1, minWidth: `${100 / (across + 1)}%` };
+  const column = across && {
+    flexGrow: 1,
+    paddingHorizontal: gap.tiny,
+    minWidth: `${100 / (across + 1)}%`,
+  };
   return (
     <Labelled label={label} error={error} hint={hint}>
       <Cluster role="group" aria-label={label ? undefined : name}>

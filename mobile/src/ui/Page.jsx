@@ -5,21 +5,25 @@ import { gap, size, usePalette } from '../theme';
 import { Glyph } from './Glyph';
 import { fit } from './layout';
 import { Tappable } from './Tappable';
+import { useLargeText } from './useTextScale';
 import { Words } from './Words';
 
 export const columnOf = (wide) => [styles.column, { maxWidth: wide ? size.widePage : size.page }];
 
 function TopBar({ title, caption, onBack, wide }) {
   const palette = usePalette();
+  const largeText = useLargeText();
   return (
     <View style={{ backgroundColor: palette.header, paddingTop: useSafeAreaInsets().top }}>
       <View style={[columnOf(wide), styles.bar]}>
         {onBack && (
           <Tappable aria-label="Back" onPress={onBack} style={styles.back}>
             <Glyph name="chevron-left" tone="onHeader" />
-            <Words kind="choice" tone="onHeader">
-              Back
-            </Words>
+            {!largeText && (
+              <Words kind="choice" tone="onHeader">
+                Back
+              </Words>
+            )}
           </Tappable>
         )}
         <View style={styles.heading}>
@@ -75,7 +79,12 @@ const styles = StyleSheet.create({
     paddingVertical: gap.tiny,
     minHeight: size.touch + gap.medium,
   },
-  back: { marginLeft: -gap.small, paddingRight: gap.tiny },
+  back: {
+    marginLeft: -gap.small,
+    marginRight: -gap.tiny,
+    justifyContent: 'center',
+    paddingRight: gap.tiny,
+  },
   heading: { flex: 1 },
   footer: { paddingVertical: gap.small, gap: gap.small },
 });

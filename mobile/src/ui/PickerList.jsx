@@ -3,6 +3,7 @@
 import { createContext, useContext, useEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, gap, size, usePalette } from '../theme';
 import { Glyph } from './Glyph';
 import { fit } from './layout';
@@ -11,7 +12,6 @@ import { useArrowKeys } from './useArrowKeys';
 import { useTextScale } from './useTextScale';
 import { Words } from './Words';
 
-const EDGE_CLEARANCE = size.touch;
 // A phone's roles have no list box.
 const LIST_ROLE = Platform.OS === 'web' ? 'listbox' : 'list';
 const ListContext = createContext(null);
@@ -49,8 +49,9 @@ export function PickerList({ name, options, value, room, onChange, onClose }) {
   );
   useEffect(() => dropdown.current.open(), []);
 
-  const fitsBelow = room.below - EDGE_CLEARANCE >= options.length * size.touch;
-  const opensDown = fitsBelow || room.below >= room.above;
+  const { top, bottom } = useSafeAreaInsets();
+  const [above, below] = [room.above - top - gap.large, room.below - bottom - gap.large];
+  const opensDown = below >= Math.min(above, options.length * size.touch);
   const width = Math.max(room.width, Math.min(size.list * useTextScale(), room.reach - gap.small));
 
   function choose(picked) {
@@ -72,7 +73,7 @@ export function PickerList({ name, options, value, room, onChange, onClose }) {
         autoScroll={false}
         inverted={false}
         dropdownPosition={opensDown ? 'bottom' : 'top'}
-        maxHeight={(opensDown ? room.below : room.above) - EDGE_CLEARANCE}
+        maxHeight={opensDown ? below : above}
         onBlur={onClose}
         style={[styles.anchor, { width }, opensDown ? styles.below : styles.above]}
         containerStyle={[

@@ -1,10 +1,11 @@
 // Swiping left deletes. It uses a pan gesture rather than ReanimatedSwipeable, which would bring
 // Reanimated into the web build and triple the time that a term takes to open.
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { corner, gap, size, usePalette } from '../theme';
 import { Glyph } from './Glyph';
+import { usePainted } from './usePainted';
 
 const STARTS_AFTER = gap.medium;
 const DELETES_AFTER = size.touch * 1.5;
@@ -16,7 +17,7 @@ export function SwipeAway({ onAway, testID, children }) {
   const [dragging, setDragging] = useState(false);
 
   // Attaching a gesture is slow, so it waits until the row has been painted.
-  const painted = useDeferredValue(true, false);
+  const painted = usePainted();
 
   const pan = useMemo(
     () =>

@@ -4,11 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gap, size, usePalette } from '../theme';
 import { Glyph } from './Glyph';
 import { Tappable } from './Tappable';
+import { useLargeText } from './useTextScale';
 import { Words } from './Words';
 
-/** The bottom tabs. With large text they wrap onto a second row, so that no label is cut. */
+/** The bottom tabs. With large text they take two rows, so that no label is cut. */
 export function TabStrip({ tabs, current, onChange }) {
   const palette = usePalette();
+  const largeText = useLargeText();
   const ground = {
     backgroundColor: palette.card,
     borderColor: palette.hairline,
@@ -27,9 +29,15 @@ export function TabStrip({ tabs, current, onChange }) {
               aria-label={label}
               aria-selected={selected}
               onPress={() => onChange(name)}
-              style={[styles.tab, { borderColor: selected ? palette.gold : 'transparent' }]}
+              style={[
+                styles.tab,
+                {
+                  minWidth: largeText ? '50%' : '25%',
+                  borderColor: selected ? palette.gold : 'transparent',
+                },
+              ]}
             >
-              <Glyph name={icon} tone={tone} />
+              {!largeText && <Glyph name={icon} tone={tone} />}
               <Words kind="label" tone={tone}>
                 {label}
               </Words>
@@ -46,7 +54,6 @@ const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', flexWrap: 'wrap', width: '100%', maxWidth: size.page },
   tab: {
     flexGrow: 1,
-    minWidth: '25%',
     padding: gap.tiny,
     borderTopWidth: 3,
     flexDirection: 'column',

@@ -1,11 +1,9 @@
 // All text goes through this, so that it follows the theme.
 import { Text } from 'react-native';
-import { lettering, usePalette } from '../theme';
+import { lettering, MOST_ENLARGEMENT, usePalette } from '../theme';
 
 const SECONDARY_KINDS = ['caption', 'label'];
 const HEADING_LEVELS = { title: 1, section: 2 };
-// Figures are large already, and must stay on one line on a narrow phone.
-const MOST_ENLARGEMENT = { hero: 1.5, figure: 1.5 };
 
 /** `kind` is a style in the theme's `lettering`, and `tone` a colour in its palette. */
 export function Words({ kind = 'body', tone, style, ...props }) {

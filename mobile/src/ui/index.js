@@ -17,5 +17,6 @@ export { TabStrip } from './TabStrip';
 export { Tappable } from './Tappable';
 export { Themed } from './Themed';
 export { Tick } from './Tick';
+export { usePainted } from './usePainted';
 export { useTextScale } from './useTextScale';
 export { Words } from './Words';

@@ -49,8 +49,8 @@ const SENTENCES = {
 
   moved: ({ direction, by, from, to }) =>
     direction === 0
-      ? `It kept your CGPA at ${to}.`
-      : `It ${direction > 0 ? 'raised' : 'lowered'} your CGPA by ${by}, from ${from} to ${to}.`,
+      ? `This term kept your CGPA at ${to}.`
+      : `This term ${direction > 0 ? 'raised' : 'lowered'} your CGPA by ${by}, from ${from} to ${to}.`,
 };
 
 export const sentenceFor = (fact) => SENTENCES[fact.kind](fact);

@@ -3,12 +3,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { START } from '../../../core/test/support/records';
+import { DAY, START } from '../../../core/test/support/records';
 import * as activity from '../../src/store/activity';
 import { usePreferences, useUpdateMemory } from '../../src/store/preferences';
 import { useRecords, useStorageHealth } from '../../src/store/records';
 import { device, networkState } from './device';
-import { RECORDS_KEY, storedTextFor } from './storedState';
+import { coursesIn, RECORDS_KEY, storedTextFor } from './storedState';
 
 export { screen, within };
 
@@ -74,6 +74,13 @@ beforeEach(async () => {
 afterEach(closeApp);
 
 export const stored = () => WORKING_DISK.getItem(RECORDS_KEY);
+
+/** Restarts the app some days later. Deleted courses count until they have gone for good. */
+export async function coursesStoredAfter(days) {
+  jest.setSystemTime(Date.now() + days * DAY);
+  await launch();
+  return coursesIn(await stored()).length;
+}
 
 export const activeAccountId = () => useRecords.getState().activeAccountId;
 

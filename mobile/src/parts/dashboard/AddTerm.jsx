@@ -52,7 +52,7 @@ export function AddTerm({ standing, onClose }) {
     >
       <Choice
         name="Free terms"
-        across={4}
+
         options={free.map((value) => ({ value, label: slotLabel(value) }))}
         value={slot}
         onChange={setSlot}

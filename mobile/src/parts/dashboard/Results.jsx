@@ -1,6 +1,7 @@
 // The Dashboard's content for a profile.
 import { memo } from 'react';
-import { Action, Notice } from '../../ui';
+import { Action, Notice, usePainted } from '../../ui';
+import { StatusChip } from '../account/StatusChip';
 import { Opener } from '../forms/Opener';
 import { openProfileEditor } from '../navigation';
 import { PredictionCard } from '../prediction/PredictionCard';
@@ -9,7 +10,11 @@ import { KeyCard } from './KeyCard';
 import { TermList } from './TermList';
 import { TrendChart } from './TrendChart';
 
+// With more terms than this, the key card is painted first and the rest straight after it.
+const FEW_TERMS = 4;
+
 export const Results = memo(function Results({ standing }) {
+  const whole = usePainted() || standing.terms.length <= FEW_TERMS;
   return (
     <>
       {standing.scale.missing && (
@@ -21,12 +26,17 @@ export const Results = memo(function Results({ standing }) {
         </Notice>
       )}
       <KeyCard standing={standing} />
-      {standing.gradedTerms.length > 1 && <TrendChart standing={standing} />}
-      <TermList terms={standing.terms} />
-      <Opener label="Add term" icon="plus">
-        {(close) => <AddTerm standing={standing} onClose={close} />}
-      </Opener>
-      {!standing.scale.missing && <PredictionCard standing={standing} />}
+      {whole && (
+        <>
+          {standing.gradedTerms.length > 1 && <TrendChart standing={standing} />}
+          <TermList terms={standing.terms} />
+          <Opener label="Add term" icon="plus">
+            {(close) => <AddTerm standing={standing} onClose={close} />}
+          </Opener>
+          {!standing.scale.missing && <PredictionCard standing={standing} />}
+          <StatusChip />
+        </>
+      )}
     </>
   );
 });

@@ -2,11 +2,14 @@
 import { Action, Page, Panel, Words } from '../../ui';
 import { goBack, goHome } from '../navigation';
 
-export function NotFound({ what }) {
+/** `deleted` is for what went while on screen, which a phone shows as the screen slides away. */
+export function NotFound({ what, deleted }) {
   return (
-    <Page title="Not found" onBack={goBack}>
+    <Page title={deleted ? 'Deleted' : 'Not found'} onBack={goBack}>
       <Panel>
-        <Words>There is no such {what} here.</Words>
+        <Words>
+          {deleted ? `This ${what} has been deleted.` : `There is no such ${what} here.`}
+        </Words>
         <Action label="Go to Dashboard" onPress={goHome} />
       </Panel>
     </Page>

@@ -55,7 +55,7 @@ export function CourseFields({ form, scale, codeRef, onEnter }) {
       <Cluster>
         <Entry
           label="Score"
-          basis={110}
+          basis={100}
           inputMode="numeric"
           placeholder="Optional"
           hint={scored && dotted(scored.letter, pointsOf(scored))}
@@ -64,7 +64,7 @@ export function CourseFields({ form, scale, codeRef, onEnter }) {
         />
         <Entry
           label="Title"
-          basis={190}
+          basis={170}
           autoCapitalize="words"
           placeholder="Optional"
           {...keys}

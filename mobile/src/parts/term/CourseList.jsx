@@ -1,9 +1,9 @@
 // A term's courses, in two columns on a wide screen.
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { gap, size } from '../../theme';
-import { columnOf, fit, Panel, Words } from '../../ui';
+import { columnOf, fit, Panel, usePainted, Words } from '../../ui';
 import { CourseRow } from './CourseRow';
 
 // A screenful and little beyond it, so that a long term costs no more than a short one.
@@ -23,7 +23,7 @@ const idOf = (course) => course.id;
 /** The items are the stored courses, which keep their identity, so one edit redraws one row. */
 export function CourseList({ entries, scale, header, footer }) {
   const columns = useWindowDimensions().width >= size.twoColumnsFrom ? 2 : 1;
-  const painted = useDeferredValue(true, false);
+  const painted = usePainted();
   const duplicateIds = entries
     .flatMap(({ course, duplicate }) => (duplicate ? course.id : []))
     .join();
