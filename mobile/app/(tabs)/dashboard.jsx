@@ -13,7 +13,7 @@ export default function Dashboard() {
   return (
     <Page inTabs title={standing?.profile.name ?? 'CGPA Calculator'} caption={standing?.scale.name}>
       <UpdateBanner />
-      {standing ? <Results standing={standing} /> : <NoProfile />}
+      {standing ? <Results key={standing.profile.id} standing={standing} /> : <NoProfile />}
     </Page>
   );
 }

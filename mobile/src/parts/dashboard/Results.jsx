@@ -1,6 +1,6 @@
 // The Dashboard's content for a profile.
-import { memo } from 'react';
-import { Action, Notice, usePainted } from '../../ui';
+import { memo, useDeferredValue } from 'react';
+import { Action, Notice } from '../../ui';
 import { StatusChip } from '../account/StatusChip';
 import { Opener } from '../forms/Opener';
 import { openProfileEditor } from '../navigation';
@@ -14,7 +14,8 @@ import { TrendChart } from './TrendChart';
 const FEW_TERMS = 4;
 
 export const Results = memo(function Results({ standing }) {
-  const whole = usePainted() || standing.terms.length <= FEW_TERMS;
+  const deferred = useDeferredValue(standing, null);
+  const rest = standing.terms.length <= FEW_TERMS ? standing : deferred;
   return (
     <>
       {standing.scale.missing && (
@@ -26,14 +27,14 @@ export const Results = memo(function Results({ standing }) {
         </Notice>
       )}
       <KeyCard standing={standing} />
-      {whole && (
+      {rest && (
         <>
-          {standing.gradedTerms.length > 1 && <TrendChart standing={standing} />}
-          <TermList terms={standing.terms} />
+          {rest.gradedTerms.length > 1 && <TrendChart standing={rest} />}
+          <TermList terms={rest.terms} />
           <Opener label="Add term" icon="plus">
             {(close) => <AddTerm standing={standing} onClose={close} />}
           </Opener>
-          {!standing.scale.missing && <PredictionCard standing={standing} />}
+          {!rest.scale.missing && <PredictionCard standing={rest} />}
           <StatusChip />
         </>
       )}

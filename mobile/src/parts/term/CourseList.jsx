@@ -10,7 +10,7 @@ import { CourseRow } from './CourseRow';
 const WINDOW = { initialNumToRender: 10, maxToRenderPerBatch: 4, windowSize: 3 };
 
 // On a slow phone these are painted at once, and the rest of the screenful follows.
-const FIRST_ROWS = 3;
+const FIRST_ROWS = 2;
 
 const EMPTY = (
   <Panel>
