@@ -15,7 +15,8 @@ export const report = (message) => console.error(`▸ ${message}`);
 export function run(command, args, { cwd = '.', env, stdio = 'inherit' } = {}) {
   const { status, error } = spawnSync(command, args, {
     cwd: inRoot(cwd),
-    env: { ...process.env, ...env },
+    // An npm that is installing this project globally hands its options down.
+    env: { ...process.env, npm_config_global: 'false', npm_config_install_links: 'false', ...env },
     stdio,
     // npm and npx are batch files on Windows.
     shell: process.platform === 'win32' && command !== process.execPath,
