@@ -13,8 +13,12 @@ import { usePreferences } from '../../store/preferences';
 import { isUsable, useStorageHealth } from '../../store/records';
 import { PALETTES } from '../../theme';
 import { fit, Themed } from '../../ui';
+import { listenForBrowserBack } from '../forms/browserBack';
 import { Recovery } from './Recovery';
 import { UnsavedWarning } from './UnsavedWarning';
+
+// On loading, so that it comes before the router's own listener.
+listenForBrowserBack();
 
 const FONTS = {
   Inter_400Regular,
