@@ -110,8 +110,11 @@ journey(
     );
     await writeServiceWorker(webRoot);
     await backend.restart();
-    await page.reload();
-    await page.locator('meta[name="build"]').waitFor({ state: 'attached' });
+    // One visit fetches the new build. It shows then, or on the visit after.
+    await eventually(async () => {
+      await page.reload();
+      await page.locator('meta[name="build"]').waitFor({ state: 'attached', timeout: 5000 });
+    });
     await phone.shows('term-gpa', '4.75');
   },
   { webRoot },
