@@ -1,5 +1,5 @@
 // Swiping left deletes. It uses a pan gesture rather than ReanimatedSwipeable, which would bring
-// Reanimated into the web build and triple the time that a term takes to open.
+// Reanimated into the web build and slow the opening of a term.
 import { useMemo, useState } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
