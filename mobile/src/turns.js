@@ -6,3 +6,9 @@ export function takingTurns() {
     return last;
   };
 }
+
+/** Returns a function that starts `job`, or joins the run that is already under way. */
+export function sharingOneRun(job) {
+  let underWay = null;
+  return () => (underWay ??= job().finally(() => (underWay = null)));
+}

@@ -1,9 +1,10 @@
 // Switching, signing out of and deleting accounts, and attaching a local profile to one.
-import { attachProfile, pendingRecords, Refusal, takeIn } from '@cgpa/core';
+import { attachProfile, Refusal, takeIn } from '@cgpa/core';
 import { api } from '../services/api';
 import { newId } from '../services/randomness';
 import { vault } from '../services/vault';
 import { AT_REST, noteBackup } from '../store/activity';
+import { pendingCountOf } from '../store/current';
 import {
   ALWAYS,
   changeRecords,
@@ -38,7 +39,7 @@ export const attachToAccount = (profileId, accountId) =>
 
 /** Tries a backup, and returns how many changes are still only on this device. */
 export async function unsavedAfterBackup(accountId) {
-  const unsaved = () => pendingRecords(useRecords.getState().shelves[accountId]).length;
+  const unsaved = () => pendingCountOf(useRecords.getState(), accountId);
   if (unsaved() > 0) await backUp(accountId);
   return unsaved();
 }

@@ -1,7 +1,8 @@
 // Uploads each account's changes: a few seconds after an edit, and again until it gets through.
-import { pendingRecords, Refusal, toIso, uploadPending } from '@cgpa/core';
+import { Refusal, toIso, uploadPending } from '@cgpa/core';
 import { vault } from '../services/vault';
 import { AT_REST, backupOf, noteBackup, useBackups } from '../store/activity';
+import { pendingCountOf } from '../store/current';
 import { changeRecords, useRecords, withShelves } from '../store/records';
 import { messageOf } from '../wording/failures';
 import { cloudOf, inAccountsTurn, isSignedIn, noteSessionEnded } from './session';
@@ -23,7 +24,7 @@ function isOwed(accountId) {
   return (
     isSignedIn(accountId) &&
     !needsSignIn &&
-    (waiting || pendingRecords(shelfOf(accountId)).length > 0)
+    (waiting || pendingCountOf(useRecords.getState(), accountId) > 0)
   );
 }
 

@@ -9,20 +9,21 @@ import { vault } from '../services/vault';
 import { AT_REST, noteBackup, useSignIn } from '../store/activity';
 import { profilesOn } from '../store/current';
 import { ALWAYS, changeRecords, useRecords, withShelves } from '../store/records';
+import { sharingOneRun } from '../turns';
 import { holdsProfile } from './restore';
 import { cloudOf, inAccountsTurn } from './session';
 
 // Kept in the vault, since Android may close the app while the browser is in front.
 const ATTEMPT = 'signInAttempt';
 
-async function askWhatIsOffered() {
+const askWhatIsOffered = sharingOneRun(async () => {
   const offered = await api.providers().catch((failure) => {
     if (failure.kind === 'noBackend') return {};
     throw failure;
   });
   useSignIn.setState({ offered });
   return offered;
-}
+});
 
 /** A browser blocks a pop-up that opens long after the tap, so this asks ahead. A tap asks again if it must. */
 export const prepareSignIn = () => void askWhatIsOffered().catch(() => {});

@@ -6,11 +6,10 @@ import { isOnline } from '../services/connectivity';
 import { runningVersion } from '../services/installed';
 import { useUpdateCheck } from '../store/activity';
 import { useUpdateMemory } from '../store/preferences';
+import { sharingOneRun } from '../turns';
 
 // If this cannot be stored it still holds until the app closes, and update failures are silent.
 const remember = (change) => Promise.resolve(useUpdateMemory.setState(change)).catch(() => {});
-
-let underWay = null;
 
 /** Resolves to whether there is a fresh answer. A failure keeps the last good one. */
 async function ask() {
@@ -24,12 +23,7 @@ async function ask() {
   return true;
 }
 
-function askOnce() {
-  underWay ??= ask().finally(() => {
-    underWay = null;
-  });
-  return underWay;
-}
+const askOnce = sharingOneRun(ask);
 
 export function checkIfDue() {
   // The app may have slept through the end of a "Later".

@@ -1,5 +1,5 @@
 // Whose results are on screen, derived from the stored state.
-import { findLive, liveRecords, standingOf } from '@cgpa/core';
+import { findLive, liveRecords, pendingRecords, standingOf } from '@cgpa/core';
 import { useRecords } from './records';
 import { DEVICE } from './storedFormat';
 
@@ -13,6 +13,9 @@ function oncePerObject(derive) {
 }
 
 const activeAccountOf = (state) => state.accounts[state.activeAccountId] ?? null;
+
+export const pendingCountOf = (state, accountId) =>
+  state.accounts[accountId] ? pendingRecords(state.shelves[accountId]).length : 0;
 
 export const shelfIdOf = (profile) => profile.accountId ?? DEVICE;
 

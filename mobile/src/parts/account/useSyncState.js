@@ -1,15 +1,12 @@
 // Backup status for the screens.
-import { pendingRecords } from '@cgpa/core';
 import { backupOf, useBackups } from '../../store/activity';
-import { currentShelfIdOf } from '../../store/current';
+import { currentShelfIdOf, pendingCountOf } from '../../store/current';
 import { useRecords } from '../../store/records';
 import { DEVICE } from '../../store/storedFormat';
 
 /** An account's backup status, derived from its pending marks and from how its last backup went. */
 export function useSyncState(accountId) {
-  const pendingCount = useRecords((state) =>
-    state.accounts[accountId] ? pendingRecords(state.shelves[accountId]).length : 0,
-  );
+  const pendingCount = useRecords((state) => pendingCountOf(state, accountId));
   const backup = useBackups((backups) => backupOf(backups, accountId));
   let status = pendingCount > 0 || backup.waiting ? 'pending' : 'synced';
   if (backup.lastError) status = 'error';
